@@ -1,0 +1,30 @@
+const preset = require('@react-native/jest-preset');
+
+// Packages that publish untranspiled JSX or ES modules only.
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'd3-[^/]+',
+  'immer',
+  'internmap',
+  'p-limit',
+  'react-redux',
+  'uuid',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    './test/support/hermesEnvironment.js',
+  ],
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+};
