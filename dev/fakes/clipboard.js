@@ -1,0 +1,8 @@
+export function createFakeClipboard({ text = '' } = {}) {
+  return {
+    getString: async () => text,
+    setString(value) {
+      text = value;
+    },
+  };
+}
