@@ -1,0 +1,83 @@
+import { CURRENCIES } from '../Constants/currencies';
+
+const MAX_INPUT_LENGTH = 64;
+
+const CURRENCY_CODE = [...CURRENCIES.map(({ code }) => code), 'RMB'].join('|');
+const CURRENCY_SIGN = '(?:[a-z]{1,3})?[$£¥\\u20A0-\\u20BF฿]';
+const CURRENCY_WORD = '人民币|[美欧日港]?元|块|円|원|kr|zł|kč';
+const CURRENCY = `(?:${CURRENCY_SIGN}|${CURRENCY_CODE}|${CURRENCY_WORD})`;
+const CURRENCY_PREFIX = new RegExp(`^(?:${CURRENCY} ?){1,2}`, 'i');
+const CURRENCY_SUFFIX = new RegExp(`(?: ?${CURRENCY}){1,2}$`, 'i');
+
+const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
+
+const UNGROUPED_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
+// One repeated group separator, then a different decimal separator. Groups of
+// two digits are the Indian convention: 1,29,999.
+const GROUPED_NUMBER =
+  /^([1-9]\d{0,2}([., '])(?:\d{3}\2|\d{2},)*\d{3})(?:(?!\2)[.,](\d*))?$/;
+const SINGLE_COMMA_GROUP = /^[1-9]\d{0,2},\d{3}$/;
+
+function normalizeInput(text) {
+  return text
+    .normalize('NFKC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s+/g, ' ')
+    .replace(/。/g, '.')
+    .replace(/’/g, "'")
+    .replace(/[−–—]/g, '-')
+    .trim();
+}
+
+function splitDigits(number) {
+  const ungrouped = UNGROUPED_NUMBER.exec(number);
+  if (ungrouped) {
+    return { integer: ungrouped[1], fraction: ungrouped[2] ?? '' };
+  }
+  const grouped = GROUPED_NUMBER.exec(number);
+  return (
+    grouped && {
+      integer: grouped[1].replace(/\D/g, ''),
+      fraction: grouped[3] ?? '',
+    }
+  );
+}
+
+/**
+ * Parses a non-negative number as typed or pasted in any common convention,
+ * ignoring a currency sign or code around it.
+ *
+ * @returns `{ value }`, or `{ error }` with one of the codes that
+ *   getPriceError and getRateError document.
+ */
+export function parseDecimal(text, { maxDecimals, maxValue }) {
+  const input = normalizeInput(text);
+  if (input === '') {
+    return { error: 'empty' };
+  }
+  if (input.length > MAX_INPUT_LENGTH) {
+    return { error: 'format' };
+  }
+  if (/^\D*-\D*\d/.test(input)) {
+    return { error: 'negative' };
+  }
+
+  let number = input.replace(CURRENCY_PREFIX, '').replace(CURRENCY_SUFFIX, '');
+  if (SINGLE_COMMA_GROUP.test(number)) {
+    // "1,299" is 1299, unless three decimals are valid too.
+    if (maxDecimals >= 3) {
+      return { error: 'ambiguous' };
+    }
+    number = number.replace(',', '');
+  }
+
+  const digits = splitDigits(number);
+  if (!digits) {
+    return { error: 'format' };
+  }
+  if (digits.fraction.length > maxDecimals) {
+    return { error: 'decimals' };
+  }
+  const value = Number(`${digits.integer}.${digits.fraction}`);
+  return value > maxValue ? { error: 'too_large' } : { value };
+}
