@@ -1,1 +1,46 @@
-export default {};
+export default {
+  addService: '添加服务',
+  monthlyTotal: '每月合计',
+  includesHidden: '含 {{hiddenPlanCount}} 个已隐藏',
+  convertedTotal: '≈ {{amount}}（{{currency}}）',
+  ratesFrom: '汇率日期 {{date}}',
+  addRates: '添加 {{currencies}} 的汇率',
+  monthlyPlan: '月度套餐',
+  apiCredit: 'API 额度',
+  noPlan: '无套餐',
+  noEndpoint: '未设置检测地址',
+  renewsTomorrow: '明天续费',
+  renewsInDays: '{{days}} 天后续费',
+  moveUp: '上移',
+  moveDown: '下移',
+  moved: '第 {{position}} 位，共 {{total}} 个',
+  reorderFailed: '新的顺序未保存',
+  alert: {
+    offlineTitle: '无网络。',
+    offline: '正在显示已保存的数据。',
+    keyRejected: '的 API 密钥被拒绝',
+    lowBalance: '余额不足 · 剩余 {{amount}}',
+    renewsTomorrow: '明天续费 · {{price}}',
+    renewsInDays: '{{days}} 天后续费 · {{price}}',
+  },
+  storage: {
+    corrupt_data: {
+      title: '部分已保存的数据已损坏。',
+      message: '可读取的内容均已显示，其余内容的副本保留在这部手机上。',
+    },
+    write_failed: {
+      title: '最新数据尚未保存。',
+      message: '请释放一些手机空间，Meterdeck 会自动重试。',
+    },
+  },
+  empty: {
+    title: '添加你的第一个服务',
+    message: '查看 AI 套餐的费用、续费时间、剩余额度，以及当前能否连通。',
+    privacyNote: '无需账号。密钥只保存在本机钥匙串中。',
+  },
+  allHidden: {
+    title: '所有服务都已隐藏',
+    message: '它们仍计入每月合计。',
+    action: '在设置中显示',
+  },
+};

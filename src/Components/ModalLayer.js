@@ -1,0 +1,105 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useThemedStyles } from '../Hooks/useTheme';
+import { spacing } from '../theme';
+import Touchable from './Touchable';
+
+const TRANSITION_MS = 160;
+const SLIDE_DISTANCE = 48;
+
+/**
+ * The backdrop and transition of sheets and dialogs. It animates itself because
+ * Modal reports the end of its own transition only on iOS; onHidden runs on
+ * both platforms once the modal is gone.
+ */
+function ModalLayer({ isVisible, isCentered, onClose, onHidden, children }) {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const [isMounted, setIsMounted] = useState(false);
+  const progress = useSharedValue(0);
+  const notifyHidden = useEffectEvent(() => onHidden?.());
+
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+      setIsMounted(true);
+    }
+    progress.set(withTiming(isVisible ? 1 : 0, { duration: TRANSITION_MS }));
+  }, [isVisible, progress]);
+
+  useEffect(() => {
+    if (isVisible || !isMounted) {
+      return undefined;
+    }
+    const timer = setTimeout(() => {
+      setIsMounted(false);
+      notifyHidden();
+    }, TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, [isVisible, isMounted]);
+
+  const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+
+  if (!isMounted) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <Animated.View
+        aria-hidden={!isVisible}
+        onAccessibilityEscape={onClose}
+        style={[styles.backdrop, fade, !isVisible && styles.inert]}
+      >
+        <Touchable
+          aria-hidden
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+          <View style={{ height: insets.top + spacing.lg }} />
+          <Animated.View
+            style={[
+              styles.passThrough,
+              isCentered ? styles.centered : styles.bottom,
+              slide,
+            ]}
+          >
+            {children}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Animated.View>
+    </Modal>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    backdrop: { flex: 1, backgroundColor: colors.backdrop },
+    inert: { pointerEvents: 'none' },
+    passThrough: { flex: 1, pointerEvents: 'box-none' },
+    centered: { justifyContent: 'center', padding: spacing.xl },
+    bottom: { justifyContent: 'flex-end' },
+  });
+
+export default ModalLayer;

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import providerLogos from '../assets/providerLogos.json';
+import Icon from './Icon';
+
+const LOGO_PREFIX = 'logo:';
+
+/** Draws an iconKey: 'logo:<provider id>' or a Material icon name. */
+function ServiceIcon({ iconKey, size = 22, color }) {
+  if (!iconKey.startsWith(LOGO_PREFIX)) {
+    return <Icon name={iconKey} size={size} color={color} />;
+  }
+  return (
+    <View aria-hidden>
+      <SvgXml
+        xml={providerLogos[iconKey.slice(LOGO_PREFIX.length)]}
+        width={size}
+        height={size}
+        color={color}
+      />
+    </View>
+  );
+}
+
+export default ServiceIcon;

@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+export const DependenciesContext = createContext(null);
+
+export function useDependencies() {
+  return useContext(DependenciesContext);
+}

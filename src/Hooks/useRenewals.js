@@ -1,0 +1,29 @@
+import { useSelector } from 'react-redux';
+import { selectServices } from '../Redux/selectors';
+import { getCostGroups } from '../Utils/costShares';
+import { getDaysUntilRenewal, getNextRenewalDate } from '../Utils/renewal';
+import { useMonthlyTotals } from './useMonthlyTotals';
+import { useToday } from './useToday';
+
+/** Every plan's next charge, soonest first and hidden cards included, with the cost split. */
+export function useRenewals() {
+  const services = useSelector(selectServices);
+  const today = useToday();
+  const { totals, conversion } = useMonthlyTotals();
+
+  const renewals = services
+    .filter(({ plan }) => plan)
+    .map(({ card, plan }) => ({
+      card,
+      plan,
+      date: getNextRenewalDate(plan.renewalDay, today),
+      days: getDaysUntilRenewal(plan.renewalDay, today),
+    }))
+    .sort((first, second) => first.days - second.days);
+
+  return {
+    renewals,
+    costGroups: getCostGroups(renewals, totals, conversion),
+    outdatedRatesDate: conversion?.outdatedRatesDate,
+  };
+}

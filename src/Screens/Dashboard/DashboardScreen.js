@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCardGroups } from '../../Hooks/useCardGroups';
+import { useCardLimit } from '../../Hooks/useCardLimit';
+import { useRefreshAll } from '../../Hooks/useRefreshAll';
+import { useTheme } from '../../Hooks/useTheme';
+import { Route } from '../../Navigations/routes';
+import { contentColumn, spacing } from '../../theme';
+import AddButton, { ADD_BUTTON_CLEARANCE } from './AddButton';
+import AllHiddenState from './AllHiddenState';
+import CardGroup from './CardGroup';
+import DashboardHeader from './DashboardHeader';
+import FirstServiceState from './FirstServiceState';
+import StatusBanner from './StatusBanner';
+import StorageBanner from './StorageBanner';
+
+function DashboardScreen({ navigation }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const scrollRef = useAnimatedRef();
+  const [isDragging, setIsDragging] = useState(false);
+  const { cardCount, canAddCard } = useCardLimit();
+  const { favoriteIds, otherIds } = useCardGroups();
+  const { isRefreshing, refreshAll } = useRefreshAll();
+  const hasCards = cardCount > 0;
+  const hasVisibleCards = favoriteIds.length + otherIds.length > 0;
+
+  function handleAdd() {
+    if (canAddCard) {
+      navigation.navigate(Route.ADD_SERVICE);
+    } else {
+      navigation.navigate(Route.PAYWALL, { nextRoute: Route.ADD_SERVICE });
+    }
+  }
+
+  const groupProps = { scrollRef, onDraggingChange: setIsDragging };
+  return (
+    <View style={styles.screen}>
+      <DashboardHeader />
+      <Animated.ScrollView
+        ref={scrollRef}
+        testID="dashboard-scroll-view"
+        contentContainerStyle={[
+          styles.content,
+          {
+            paddingBottom:
+              insets.bottom + (hasCards ? ADD_BUTTON_CLEARANCE : 0),
+          },
+        ]}
+        refreshControl={
+          <RefreshControl
+            enabled={hasVisibleCards && !isDragging}
+            refreshing={isRefreshing}
+            onRefresh={refreshAll}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      >
+        <StorageBanner />
+        {hasCards ? <StatusBanner /> : <FirstServiceState onAdd={handleAdd} />}
+        {hasCards && !hasVisibleCards && <AllHiddenState />}
+        {favoriteIds.length > 0 && (
+          <CardGroup cardIds={favoriteIds} {...groupProps} />
+        )}
+        {otherIds.length > 0 && (
+          <CardGroup cardIds={otherIds} {...groupProps} />
+        )}
+      </Animated.ScrollView>
+      {hasCards && <AddButton onPress={handleAdd} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: {
+    ...contentColumn,
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+  },
+});
+
+export default DashboardScreen;
