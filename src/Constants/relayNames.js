@@ -1,0 +1,22 @@
+/** Supported relay software and hosts; searching for one offers the relay card. */
+export const RELAY_NAMES = [
+  'one-api',
+  'new-api',
+  'one-hub',
+  'done-hub',
+  'Veloera',
+  'sub2api',
+  'LiteLLM',
+  'OpenRouter',
+  'Moonshot',
+  'Kimi',
+  '月之暗面',
+  'SiliconFlow',
+  '硅基流动',
+  'Vercel AI Gateway',
+  'StepFun',
+  '阶跃星辰',
+  'Novita',
+  'Xiaomi MiMo',
+  '小米',
+];
