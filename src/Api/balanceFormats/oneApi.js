@@ -1,0 +1,93 @@
+import { FailureReason } from '../../Constants/enums';
+import { settleRequest } from '../balanceError';
+import { readExhaustedKey, refineUnlimitedKey } from './newApiToken';
+import { readBilling } from './openAiBilling';
+import { parseAmount } from './shared/values';
+
+const TRANSIENT_REASONS = [
+  FailureReason.RATE_LIMITED,
+  FailureReason.SERVER_ERROR,
+  FailureReason.TIMEOUT,
+  FailureReason.UNREACHABLE,
+];
+
+/** Resolves to {settings, error}; settings is null for another kind of server. */
+async function readSettings(client) {
+  const { value, error } = await settleRequest(
+    client.getJsonWithoutKey('/api/status'),
+  );
+  const isMatch = parseAmount(value?.data?.quota_per_unit) > 0;
+  return { settings: isMatch ? value.data : null, error };
+}
+
+export async function isOneApiServer(client) {
+  return (await readSettings(client)).settings !== null;
+}
+
+/**
+ * Returns the currency of the billing routes and the raw quota in one unit of
+ * it. quotaPerUnit is NaN when it is unknown, which makes conversions null.
+ */
+function getUnit(settings) {
+  const quotaPerUsd = parseAmount(settings.quota_per_unit);
+  const legacyType = settings.display_in_currency === true ? 'USD' : 'TOKENS';
+  switch (settings.quota_display_type ?? legacyType) {
+    case 'USD':
+    case 'CUSTOM':
+      return { currency: 'USD', quotaPerUnit: quotaPerUsd };
+    case 'CNY': {
+      const rate = parseAmount(settings.usd_exchange_rate);
+      return {
+        currency: 'CNY',
+        quotaPerUnit: rate > 0 ? quotaPerUsd / rate : NaN,
+      };
+    }
+    case 'TOKENS':
+      return { currency: null, quotaPerUnit: 1 };
+    default:
+      return { currency: null, quotaPerUnit: NaN };
+  }
+}
+
+/** one-api and its forks: new-api, one-hub, done-hub and Veloera. */
+export const oneApi = {
+  id: 'one-api',
+  async read(client, { tokenRouteLimiter }) {
+    // The operator can change the unit, so every refresh reads the settings.
+    const [{ settings, error: settingsError }, billing] = await Promise.all([
+      readSettings(client),
+      settleRequest(readBilling(client)),
+    ]);
+    if (TRANSIENT_REASONS.includes(settingsError?.reason)) {
+      throw settingsError;
+    }
+    if (!settings) {
+      return null;
+    }
+
+    const unit = getUnit(settings);
+    const { currency } = unit;
+    const isAmbiguous =
+      billing.value?.isUnlimited || billing.error?.httpStatus === 401;
+    // Only new-api has this setting, and the token route.
+    const needsTokenRoute = isAmbiguous && 'quota_display_type' in settings;
+
+    if (needsTokenRoute && tokenRouteLimiter.tryAcquire()) {
+      const fields = billing.error
+        ? await readExhaustedKey(client, unit, billing.error)
+        : await refineUnlimitedKey(client, unit, billing.value);
+      return { currency, ...fields };
+    }
+    if (needsTokenRoute) {
+      // The billing result serves a card that has no snapshot to keep.
+      const fields = billing.error
+        ? { status: billing.error.status }
+        : { currency, ...billing.value };
+      return { ...fields, reason: FailureReason.INTERVAL_SKIPPED };
+    }
+    if (billing.error) {
+      throw billing.error;
+    }
+    return { currency, ...billing.value };
+  },
+};
