@@ -3,7 +3,8 @@ import { CURRENCIES } from '../Constants/currencies';
 const MAX_INPUT_LENGTH = 64;
 
 const CURRENCY_CODE = [...CURRENCIES.map(({ code }) => code), 'RMB'].join('|');
-const CURRENCY_SIGN = '(?:[a-z]{1,3})?[$£¥\\u20A0-\\u20BF฿]';
+const SIGN_QUALIFIER = 'US|CA|AU|NZ|HK|NT|SG|MX|CN|JP|[ACRS]';
+const CURRENCY_SIGN = `(?:${SIGN_QUALIFIER})?[$£¥฿\\u20A0-\\u20BF]`;
 const CURRENCY_WORD = '人民币|[美欧日港]?元|块|円|원|kr|zł|kč';
 const CURRENCY = `(?:${CURRENCY_SIGN}|${CURRENCY_CODE}|${CURRENCY_WORD})`;
 const CURRENCY_PREFIX = new RegExp(`^(?:${CURRENCY} ?){1,2}`, 'i');
@@ -12,10 +13,9 @@ const CURRENCY_SUFFIX = new RegExp(`(?: ?${CURRENCY}){1,2}$`, 'i');
 const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
 
 const UNGROUPED_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
-// One repeated group separator, then a different decimal separator. Groups of
-// two digits are the Indian convention: 1,29,999.
+// One repeated group separator, then a different decimal separator.
 const GROUPED_NUMBER =
-  /^([1-9]\d{0,2}([., '])(?:\d{3}\2|\d{2},)*\d{3})(?:(?!\2)[.,](\d*))?$/;
+  /^([1-9]\d{0,2}([., '])(?:\d{3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 const SINGLE_COMMA_GROUP = /^[1-9]\d{0,2},\d{3}$/;
 
 function normalizeInput(text) {
