@@ -22,7 +22,10 @@ module.exports = {
     'react-native-gesture-handler/jestSetup',
     './test/support/hermesEnvironment.js',
   ],
+  setupFilesAfterEnv: ['./test/support/failOnConsole.js'],
   testMatch: ['<rootDir>/test/**/*.test.js'],
+  // The first whole-app test of a file also transforms and loads the app.
+  testTimeout: 60000,
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,

@@ -42,6 +42,7 @@ export function createFakeNotifications({
     },
 
     getReminders: () => reminders,
+    getScriptedPermission: () => permission,
     getSettingsOpenCount: () => settingsOpenCount,
     pressReminder: presses.emit,
     setPermission(value) {
