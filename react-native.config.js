@@ -1,0 +1,4 @@
+// `npx react-native-asset` links these fonts into both native projects.
+module.exports = {
+  assets: ['./src/assets/fonts'],
+};
