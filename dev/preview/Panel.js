@@ -72,7 +72,7 @@ export default function Panel({ state, dependencies }) {
   return (
     <aside className="panel" onChange={rerender}>
       <h1>Meterdeck preview</h1>
-      <p>Every request goes to a mock server on this computer.</p>
+      <p>Every request goes to a local mock server.</p>
       <Select
         label="Scenario"
         value={state.scenarioName}
