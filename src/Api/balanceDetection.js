@@ -6,16 +6,22 @@ import { openAiBilling } from './balanceFormats/openAiBilling';
 
 const PROBED_FORMATS = FORMATS.filter(format => format.isProbed);
 
-/** Resolves to {format, fields} or {format, error}; isMismatch marks another shape. */
+/**
+ * Resolves to {format, fields} or {format, error, isMismatch}; isMismatch means
+ * that the format's route is absent or answers in another shape.
+ */
 async function readFormat(format, client, context) {
+  const { root } = client;
   const { value, error } = await settleRequest(format.read(client, context));
-  const result = { format: { id: format.id, root: client.root } };
-  if (value === null) {
-    const malformed = new BalanceError(FailureReason.MALFORMED_RESPONSE);
-    return { ...result, error: malformed, isMismatch: true };
+  if (value) {
+    const { formatId = format.id, ...fields } = value;
+    return { format: { id: formatId, root }, fields };
   }
-  const isMismatch = [404, 410].includes(error?.httpStatus);
-  return { ...result, fields: value, error, isMismatch };
+  return {
+    format: { id: format.id, root },
+    error: error ?? new BalanceError(FailureReason.MALFORMED_RESPONSE),
+    isMismatch: !error || [404, 410].includes(error.httpStatus),
+  };
 }
 
 /** Resolves to null when remembered is absent or belongs to another base URL. */
@@ -49,6 +55,7 @@ async function probeFormats(clients, context) {
       } else if (error?.reason === FailureReason.REDIRECTED) {
         redirect = error;
       } else if (!result.isMismatch) {
+        // An HTTP failure does not show that the server has this format.
         return error ? { error } : result;
       }
     }

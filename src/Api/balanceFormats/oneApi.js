@@ -1,8 +1,11 @@
 import { FailureReason } from '../../Constants/enums';
-import { settleRequest } from '../balanceError';
+import { BalanceError, settleRequest } from '../balanceError';
 import { readExhaustedKey, refineUnlimitedKey } from './newApiToken';
 import { readBilling } from './openAiBilling';
 import { parseAmount } from './shared/values';
+
+const ONE_API_ID = 'one-api';
+const NEW_API_TOKEN_ID = 'new-api-token';
 
 const TRANSIENT_REASONS = [
   FailureReason.RATE_LIMITED,
@@ -49,45 +52,54 @@ function getUnit(settings) {
   }
 }
 
+/** Adds what new-api's token route knows to a sentinel or a 401. */
+async function readWithTokenRoute(client, unit, billing) {
+  const fields = billing.error
+    ? await readExhaustedKey(client, unit, billing.error)
+    : await refineUnlimitedKey(client, unit, billing.value);
+  const formatId = fields.isUnlimited ? ONE_API_ID : NEW_API_TOKEN_ID;
+  return { ...fields, currency: unit.currency, formatId };
+}
+
+async function readOneApi(client, { tokenRouteLimiter, hadTokenAmounts }) {
+  // The operator can change the unit, so every refresh reads the settings.
+  const [{ settings, error: settingsError }, billing] = await Promise.all([
+    readSettings(client),
+    settleRequest(readBilling(client)),
+  ]);
+  if (TRANSIENT_REASONS.includes(settingsError?.reason)) {
+    throw settingsError;
+  }
+  if (!settings) {
+    return null;
+  }
+
+  const unit = getUnit(settings);
+  const isNewApi = 'quota_display_type' in settings;
+  const isAmbiguous =
+    billing.value?.isUnlimited || billing.error?.httpStatus === 401;
+  if (isNewApi && isAmbiguous) {
+    if (tokenRouteLimiter.tryAcquire()) {
+      return readWithTokenRoute(client, unit, billing);
+    }
+    // The billing result alone could call an exhausted key rejected, or replace
+    // an account balance with "no limit".
+    if (billing.error || hadTokenAmounts) {
+      throw new BalanceError(FailureReason.INTERVAL_SKIPPED);
+    }
+  }
+  if (billing.error) {
+    throw billing.error;
+  }
+  return { ...billing.value, currency: unit.currency, formatId: ONE_API_ID };
+}
+
 /** one-api and its forks: new-api, one-hub, done-hub and Veloera. */
-export const oneApi = {
-  id: 'one-api',
-  async read(client, { tokenRouteLimiter }) {
-    // The operator can change the unit, so every refresh reads the settings.
-    const [{ settings, error: settingsError }, billing] = await Promise.all([
-      readSettings(client),
-      settleRequest(readBilling(client)),
-    ]);
-    if (TRANSIENT_REASONS.includes(settingsError?.reason)) {
-      throw settingsError;
-    }
-    if (!settings) {
-      return null;
-    }
+export const oneApi = { id: ONE_API_ID, read: readOneApi };
 
-    const unit = getUnit(settings);
-    const { currency } = unit;
-    const isAmbiguous =
-      billing.value?.isUnlimited || billing.error?.httpStatus === 401;
-    // Only new-api has this setting, and the token route.
-    const needsTokenRoute = isAmbiguous && 'quota_display_type' in settings;
-
-    if (needsTokenRoute && tokenRouteLimiter.tryAcquire()) {
-      const fields = billing.error
-        ? await readExhaustedKey(client, unit, billing.error)
-        : await refineUnlimitedKey(client, unit, billing.value);
-      return { currency, ...fields };
-    }
-    if (needsTokenRoute) {
-      // The billing result serves a card that has no snapshot to keep.
-      const fields = billing.error
-        ? { status: billing.error.status }
-        : { currency, ...billing.value };
-      return { ...fields, reason: FailureReason.INTERVAL_SKIPPED };
-    }
-    if (billing.error) {
-      throw billing.error;
-    }
-    return { currency, ...billing.value };
-  },
+/** The same, for a key whose last amounts came from new-api's token route. */
+export const newApiWithToken = {
+  id: NEW_API_TOKEN_ID,
+  read: (client, context) =>
+    readOneApi(client, { ...context, hadTokenAmounts: true }),
 };
