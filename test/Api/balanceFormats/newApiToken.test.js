@@ -1,0 +1,155 @@
+import {
+  createNewApiRoutes,
+  getReading,
+  readRelay,
+  SUBSCRIPTION_PATH,
+  TOKEN_PATH,
+  UNAUTHORIZED,
+  UNLIMITED_SENTINEL,
+} from '../../support/balanceFixtures';
+
+const ACCOUNT_TOKEN = { user_quota: { total_available: 5000000 } };
+
+function createLimitedToken(granted, used) {
+  return {
+    unlimited_quota: false,
+    total_granted: granted,
+    total_used: used,
+    total_available: granted - used,
+  };
+}
+
+function createUnlimitedRoutes(options) {
+  return createNewApiRoutes({ limit: UNLIMITED_SENTINEL, ...options });
+}
+
+function createRejectingRoutes(token) {
+  return {
+    ...createNewApiRoutes({ token }),
+    [SUBSCRIPTION_PATH]: UNAUTHORIZED,
+  };
+}
+
+const getTimeAgo = minutes =>
+  new Date(Date.now() - minutes * 60000).toISOString();
+
+test.each([
+  ['a limited key', createNewApiRoutes()],
+  [
+    'a 403',
+    { ...createNewApiRoutes(), [SUBSCRIPTION_PATH]: { status: 403, body: {} } },
+  ],
+])('is not requested for %s', async (_name, routes) => {
+  const { reading, paths } = await readRelay(routes);
+  expect(paths).not.toContain(TOKEN_PATH);
+  expect(reading.tokenRouteRequestedAt).toBeNull();
+});
+
+describe('after the sentinel', () => {
+  test('ignores the negative total of an unlimited key', async () => {
+    const token = { total_granted: 0, total_available: -4600000 };
+    expect(await getReading(createUnlimitedRoutes({ token }))).toMatchObject({
+      isUnlimited: true,
+      total: null,
+      remaining: null,
+    });
+  });
+
+  test.each([
+    ['USD', 10],
+    ['CNY', 72],
+    ['TOKENS', 5000000],
+  ])('converts the account balance for %s', async (displayType, total) => {
+    const routes = createUnlimitedRoutes({ displayType, token: ACCOUNT_TOKEN });
+    expect(await getReading(routes)).toMatchObject({
+      total,
+      used: 12.5,
+      isUnlimited: false,
+    });
+  });
+
+  test('finds a real limit of 100000000 raw units', async () => {
+    const token = createLimitedToken(UNLIMITED_SENTINEL, 40);
+    expect(
+      await getReading(createUnlimitedRoutes({ displayType: 'TOKENS', token })),
+    ).toMatchObject({ isUnlimited: false, remaining: 99999960 });
+  });
+
+  test('retains the billing result when it fails', async () => {
+    const routes = {
+      ...createUnlimitedRoutes(),
+      [TOKEN_PATH]: { status: 429 },
+    };
+    expect(await getReading(routes)).toMatchObject({
+      status: 'ok',
+      used: 12.5,
+      tokenRouteRequestedAt: expect.any(String),
+    });
+  });
+});
+
+describe('after a 401', () => {
+  test('reads an overdrawn key, clamped at zero', async () => {
+    const routes = createRejectingRoutes(createLimitedToken(5000000, 5020000));
+    expect(await getReading(routes)).toMatchObject({
+      status: 'ok',
+      quotaLimit: 10,
+      used: 10.04,
+      remaining: 0,
+    });
+  });
+
+  test.each([
+    ['quota left', createLimitedToken(5, 1), 'key_rejected'],
+    ['no limit', { total_granted: 0, total_available: -5 }, 'key_rejected'],
+    [
+      'a past expiry',
+      { ...createLimitedToken(5, 5), expires_at: 1 },
+      'key_expired',
+    ],
+  ])('rejects a key with %s', async (_name, token, reason) => {
+    expect(await getReading(createRejectingRoutes(token))).toMatchObject({
+      status: 'auth_error',
+      reason,
+    });
+  });
+});
+
+describe('the five-minute interval', () => {
+  async function refreshTwice(routes) {
+    const { format, tokenRouteRequestedAt } = await getReading(routes);
+    return readRelay(routes, { format, tokenRouteRequestedAt });
+  }
+
+  test.each([
+    [4.9, 3],
+    [5.1, 4],
+    [-1, 3],
+    [-24 * 60, 4],
+  ])(
+    '%d minutes after the last request allows %d requests',
+    async (minutes, requestCount) => {
+      const { paths } = await readRelay(createUnlimitedRoutes(), {
+        tokenRouteRequestedAt: getTimeAgo(minutes),
+      });
+      expect(paths).toHaveLength(requestCount);
+    },
+  );
+
+  test.each([
+    ['an account balance', createUnlimitedRoutes({ token: ACCOUNT_TOKEN })],
+    ['an exhausted key', createRejectingRoutes(createLimitedToken(5, 5))],
+  ])('skips a refresh that would lose %s', async (_name, routes) => {
+    const { reading } = await refreshTwice(routes);
+    expect(reading).toMatchObject({
+      status: 'network_error',
+      reason: 'interval_skipped',
+      tokenRouteRequestedAt: null,
+    });
+  });
+
+  test('still updates a key that the token route adds nothing to', async () => {
+    const { reading } = await refreshTwice(createUnlimitedRoutes());
+    expect(reading).toMatchObject({ status: 'ok', reason: null, used: 12.5 });
+  });
+});
