@@ -1,0 +1,64 @@
+jest.mock('react-native-notify-kit', () =>
+  require('react-native-notify-kit/jest-mock'),
+);
+
+const notification = { id: 'reminder-1', data: { cardId: 'card-1' } };
+
+// The module keeps state, so each test loads it again, as an app launch does.
+function launchApp({ initialPress = null } = {}) {
+  jest.resetModules();
+  const { default: notifee, EventType } = require('react-native-notify-kit');
+  notifee.getInitialNotification.mockResolvedValue(initialPress);
+  const { subscribeToPress } = require('../../src/Native/notificationPresses');
+
+  const emitEvent = (registerMethod, type = 'PRESS') => {
+    const [handleEvent] = notifee[registerMethod].mock.lastCall;
+    return handleEvent({ type: EventType[type], detail: { notification } });
+  };
+  return { subscribeToPress, emitEvent, listener: jest.fn() };
+}
+
+function flushPromises() {
+  return new Promise(setImmediate);
+}
+
+test.each(['onForegroundEvent', 'onBackgroundEvent'])(
+  'delivers a press from %s',
+  async registerMethod => {
+    const { subscribeToPress, emitEvent, listener } = launchApp();
+    subscribeToPress(listener);
+    await emitEvent(registerMethod);
+    expect(listener.mock.calls).toEqual([['card-1']]);
+  },
+);
+
+test('ignores other event types', async () => {
+  const { subscribeToPress, emitEvent, listener } = launchApp();
+  subscribeToPress(listener);
+  await emitEvent('onForegroundEvent', 'DELIVERED');
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('keeps a press for the next listener', async () => {
+  const { subscribeToPress, emitEvent, listener } = launchApp();
+  const unsubscribe = subscribeToPress(jest.fn());
+  unsubscribe();
+  await emitEvent('onBackgroundEvent');
+  subscribeToPress(listener);
+  expect(listener.mock.calls).toEqual([['card-1']]);
+});
+
+test('delivers the press that launched the app', async () => {
+  const app = launchApp({ initialPress: { notification } });
+  app.subscribeToPress(app.listener);
+  await flushPromises();
+  expect(app.listener.mock.calls).toEqual([['card-1']]);
+});
+
+test('delivers a launch press once when it is also an event', async () => {
+  const app = launchApp({ initialPress: { notification } });
+  await app.emitEvent('onBackgroundEvent');
+  app.subscribeToPress(app.listener);
+  await flushPromises();
+  expect(app.listener).toHaveBeenCalledTimes(1);
+});
