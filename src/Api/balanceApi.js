@@ -69,6 +69,8 @@ function getRefusalReason({ providerKind, allowsInsecureHttp }, url, keyError) {
  * - allowsInsecureHttp: permits http:// on a public host
  * - format: the format of the card's previous reading, which skips detection
  * - tokenRouteRequestedAt: the latest such time of any reading from this host
+ *
+ * The reason INTERVAL_SKIPPED marks a partial reading, whose status can be OK.
  */
 export async function fetchBalance(request, { fetch, signal }) {
   const url = getBalanceUrl(request);

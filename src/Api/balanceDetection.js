@@ -11,14 +11,13 @@ const PROBED_FORMATS = FORMATS.filter(format => format.isProbed);
  * that the format's route is absent or answers in another shape.
  */
 async function readFormat(format, client, context) {
-  const { root } = client;
   const { value, error } = await settleRequest(format.read(client, context));
+  const storedFormat = { id: format.id, root: client.root };
   if (value) {
-    const { formatId = format.id, ...fields } = value;
-    return { format: { id: formatId, root }, fields };
+    return { format: storedFormat, fields: value };
   }
   return {
-    format: { id: format.id, root },
+    format: storedFormat,
     error: error ?? new BalanceError(FailureReason.MALFORMED_RESPONSE),
     isMismatch: !error || [404, 410].includes(error.httpStatus),
   };

@@ -3,7 +3,7 @@ import { liteLlm } from './liteLlm';
 import { mimo } from './mimo';
 import { moonshot } from './moonshot';
 import { novita } from './novita';
-import { newApiWithToken, oneApi } from './oneApi';
+import { oneApi } from './oneApi';
 import { openAiBilling } from './openAiBilling';
 import { openRouter } from './openRouter';
 import { siliconFlow } from './siliconFlow';
@@ -17,12 +17,10 @@ import { vercel } from './vercel';
  * - hostnames (optional): hosts that use only this format
  * - isProbed (optional): tried on unknown hosts, in the order of this list
  * - read(client, context): resolves to fields of a reading, or to null when the
- *   response has another shape; throws a BalanceError for a failure. An added
- *   formatId field names the format to remember in place of this one.
+ *   response has another shape; throws a BalanceError for a failure
  */
 export const FORMATS = [
   oneApi,
-  newApiWithToken,
   sub2api,
   openAiBilling,
   liteLlm,

@@ -4,9 +4,6 @@ import { readExhaustedKey, refineUnlimitedKey } from './newApiToken';
 import { readBilling } from './openAiBilling';
 import { parseAmount } from './shared/values';
 
-const ONE_API_ID = 'one-api';
-const NEW_API_TOKEN_ID = 'new-api-token';
-
 const TRANSIENT_REASONS = [
   FailureReason.RATE_LIMITED,
   FailureReason.SERVER_ERROR,
@@ -52,54 +49,45 @@ function getUnit(settings) {
   }
 }
 
-/** Adds what new-api's token route knows to a sentinel or a 401. */
+/** Resolves a sentinel or a 401 through new-api's token route. */
 async function readWithTokenRoute(client, unit, billing) {
   const fields = billing.error
     ? await readExhaustedKey(client, unit, billing.error)
     : await refineUnlimitedKey(client, unit, billing.value);
-  const formatId = fields.isUnlimited ? ONE_API_ID : NEW_API_TOKEN_ID;
-  return { ...fields, currency: unit.currency, formatId };
-}
-
-async function readOneApi(client, { tokenRouteLimiter, hadTokenAmounts }) {
-  // The operator can change the unit, so every refresh reads the settings.
-  const [{ settings, error: settingsError }, billing] = await Promise.all([
-    readSettings(client),
-    settleRequest(readBilling(client)),
-  ]);
-  if (TRANSIENT_REASONS.includes(settingsError?.reason)) {
-    throw settingsError;
-  }
-  if (!settings) {
-    return null;
-  }
-
-  const unit = getUnit(settings);
-  const isNewApi = 'quota_display_type' in settings;
-  const isAmbiguous =
-    billing.value?.isUnlimited || billing.error?.httpStatus === 401;
-  if (isNewApi && isAmbiguous) {
-    if (tokenRouteLimiter.tryAcquire()) {
-      return readWithTokenRoute(client, unit, billing);
-    }
-    // The billing result alone could call an exhausted key rejected, or replace
-    // an account balance with "no limit".
-    if (billing.error || hadTokenAmounts) {
-      throw new BalanceError(FailureReason.INTERVAL_SKIPPED);
-    }
-  }
-  if (billing.error) {
-    throw billing.error;
-  }
-  return { ...billing.value, currency: unit.currency, formatId: ONE_API_ID };
+  return { ...fields, currency: unit.currency };
 }
 
 /** one-api and its forks: new-api, one-hub, done-hub and Veloera. */
-export const oneApi = { id: ONE_API_ID, read: readOneApi };
+export const oneApi = {
+  id: 'one-api',
+  async read(client, { tokenRouteLimiter }) {
+    // The operator can change the unit, so every refresh reads the settings.
+    const [{ settings, error: settingsError }, billing] = await Promise.all([
+      readSettings(client),
+      settleRequest(readBilling(client)),
+    ]);
+    if (TRANSIENT_REASONS.includes(settingsError?.reason)) {
+      throw settingsError;
+    }
+    if (!settings) {
+      return null;
+    }
 
-/** The same, for a key whose last amounts came from new-api's token route. */
-export const newApiWithToken = {
-  id: NEW_API_TOKEN_ID,
-  read: (client, context) =>
-    readOneApi(client, { ...context, hadTokenAmounts: true }),
+    const unit = getUnit(settings);
+    const isNewApi = 'quota_display_type' in settings;
+    const needsTokenRoute =
+      isNewApi &&
+      (billing.value?.isUnlimited || billing.error?.httpStatus === 401);
+    if (needsTokenRoute && tokenRouteLimiter.tryAcquire()) {
+      return readWithTokenRoute(client, unit, billing);
+    }
+
+    // The result is partial: the key may be exhausted rather than rejected, or
+    // have an account balance. The reason tells the caller to keep its snapshot.
+    const reason = needsTokenRoute ? FailureReason.INTERVAL_SKIPPED : null;
+    if (billing.error) {
+      throw reason ? new BalanceError(reason) : billing.error;
+    }
+    return { ...billing.value, currency: unit.currency, reason };
+  },
 };
