@@ -1,0 +1,139 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { createFakeNetworkStatus } from '../../dev/fakes/networkStatus';
+import { TEST_API_KEYS } from '../../dev/testApiKeys';
+import { useAppStore } from '../../src/Hooks/useAppStore';
+import {
+  selectEntitlement,
+  selectIsChecking,
+  selectIsOnline,
+  selectToday,
+} from '../../src/Redux/selectors';
+import { changeAppState, reopenApp, resetAppState } from '../support/appState';
+import {
+  createBlockedMock,
+  createStoreDependencies,
+  flushPromises,
+} from '../support/launchStore';
+
+const HOUR_MS = 3600000;
+const services = [{ id: 'a', apiKey: TEST_API_KEYS.valid }];
+
+async function renderAppStore(options, prepareDependencies) {
+  const dependencies = createStoreDependencies({
+    services,
+    networkStatus: createFakeNetworkStatus(),
+    ...options,
+  });
+  prepareDependencies?.(dependencies);
+  const { result } = renderHook(() => useAppStore(dependencies));
+  await act(flushPromises);
+  await act(flushPromises);
+  const select = (selector, cardId) =>
+    selector(result.current.store.getState(), cardId);
+  return { ...dependencies, result, select };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 10, 23) });
+  resetAppState();
+});
+
+test('retry opens the data after a failed read', async () => {
+  const { result, storage } = await renderAppStore({}, dependencies =>
+    dependencies.storage.failOn('getMany'),
+  );
+  expect(result.current.status).toBe('read_failed');
+  storage.clearFailures();
+
+  act(result.current.retry);
+  await act(flushPromises);
+
+  expect(result.current.status).toBe('ready');
+});
+
+test('a stalled store and clean-up do not delay readiness', async () => {
+  const { result } = await renderAppStore({}, ({ billing, keychain }) => {
+    billing.getStatus = createBlockedMock();
+    keychain.listCardIds = createBlockedMock();
+  });
+
+  expect(result.current.status).toBe('ready');
+});
+
+test('launch cleans up', async () => {
+  const app = await renderAppStore({}, ({ keychain }) =>
+    keychain.entries.set('orphan', {}),
+  );
+
+  expect(app.keychain.entries.has('orphan')).toBe(false);
+});
+
+test('launch and foreground refresh stale cards', async () => {
+  const app = await renderAppStore();
+  jest.advanceTimersByTime(HOUR_MS);
+
+  await reopenApp();
+  await flushPromises();
+
+  expect(app.fetch).toHaveBeenCalledTimes(2);
+});
+
+test('launch refreshes nothing when the device then reports offline', async () => {
+  const subscribe = jest.fn(() => () => {});
+  const app = await renderAppStore({ networkStatus: { subscribe } });
+
+  subscribe.mock.calls[0][0](false);
+  await flushPromises();
+
+  expect(app.select(selectIsOnline)).toBe(false);
+  expect(app.fetch).not.toHaveBeenCalled();
+});
+
+test('launch refreshes the entitlement', async () => {
+  const app = await renderAppStore({}, ({ billing }) =>
+    billing.configure({ state: 'active' }),
+  );
+
+  expect(app.select(selectEntitlement).active).toBe(true);
+});
+
+test.each([
+  ['foreground', reopenApp],
+  ['a billing event', billing => billing.changeState('active')],
+])('%s refreshes the entitlement', async (_, triggerEvent) => {
+  const app = await renderAppStore();
+  app.billing.configure({ state: 'active' });
+
+  await triggerEvent(app.billing);
+  await flushPromises();
+
+  expect(app.select(selectEntitlement).active).toBe(true);
+});
+
+test.each([
+  ['inactive', true],
+  ['background', false],
+])('in the %s state a check keeps running: %s', async (state, isChecking) => {
+  const app = await renderAppStore({ checkConnection: createBlockedMock() });
+
+  await changeAppState(state);
+
+  expect(app.select(selectIsChecking, 'a')).toBe(isChecking);
+});
+
+test('today changes at each midnight', async () => {
+  const app = await renderAppStore();
+
+  jest.advanceTimersByTime(25 * HOUR_MS);
+
+  expect(app.select(selectToday)).toBe(new Date(2027, 0, 12).getTime());
+});
+
+test('today changes on foreground', async () => {
+  const app = await renderAppStore();
+  jest.setSystemTime(new Date(2027, 0, 3, 9));
+
+  await reopenApp();
+
+  expect(app.select(selectToday)).toBe(new Date(2027, 0, 3).getTime());
+});
