@@ -6,11 +6,11 @@ export function createFakeKeychain(entries = new Map()) {
     entries,
     ...addFailureInjection({
       getApiKey: cardId => entries.get(cardId) ?? null,
-      setApiKey(cardId, { origin, apiKey }) {
-        entries.set(cardId, { origin, apiKey });
+      async setApiKey(cardId, { origin, apiKey }) {
+        await entries.set(cardId, { origin, apiKey });
       },
-      removeApiKey(cardId) {
-        entries.delete(cardId);
+      async removeApiKey(cardId) {
+        await entries.delete(cardId);
       },
       listCardIds: () => [...entries.keys()],
     }),

@@ -3,7 +3,7 @@ import { addFailureInjection } from './failureInjection';
 export const READ_METHODS = ['getItem', 'getMany', 'getAllKeys'];
 export const WRITE_METHODS = ['setItem', 'setMany', 'removeItem', 'removeMany'];
 
-/** AsyncStorage over `entries`, a Map of key to text. */
+/** AsyncStorage over `entries`, a Map of key to text whose writes may be async. */
 export function createFakeStorage(entries = new Map()) {
   const getValue = key => entries.get(key) ?? null;
 
@@ -14,17 +14,19 @@ export function createFakeStorage(entries = new Map()) {
       getMany: keys =>
         Object.fromEntries(keys.map(key => [key, getValue(key)])),
       getAllKeys: () => [...entries.keys()],
-      setItem(key, value) {
-        entries.set(key, value);
+      async setItem(key, value) {
+        await entries.set(key, value);
       },
-      setMany(values) {
-        Object.keys(values).forEach(key => entries.set(key, values[key]));
+      async setMany(values) {
+        await Promise.all(
+          Object.keys(values).map(key => entries.set(key, values[key])),
+        );
       },
-      removeItem(key) {
-        entries.delete(key);
+      async removeItem(key) {
+        await entries.delete(key);
       },
-      removeMany(keys) {
-        keys.forEach(key => entries.delete(key));
+      async removeMany(keys) {
+        await Promise.all(keys.map(key => entries.delete(key)));
       },
     }),
   };

@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 /**
  * A Map that survives reloads. It writes through to AsyncStorage's web build,
  * which uses IndexedDB: localStorage is too small for 30 days of results.
+ * `set` and `delete` resolve once the change is durable.
  * `seedEntries`, when given, replaces the stored entries.
  */
 export async function openPersistentMap(name, seedEntries) {
@@ -19,13 +20,13 @@ export async function openPersistentMap(name, seedEntries) {
   return {
     get: key => entries.get(key),
     keys: () => entries.keys(),
-    set(key, value) {
+    async set(key, value) {
+      await database.setItem(key, JSON.stringify(value));
       entries.set(key, value);
-      database.setItem(key, JSON.stringify(value));
     },
-    delete(key) {
+    async delete(key) {
+      await database.removeItem(key);
       entries.delete(key);
-      database.removeItem(key);
     },
   };
 }

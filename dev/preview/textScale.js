@@ -38,7 +38,13 @@ function scaleTextElements(textScale) {
 
 /** Emulates the phone's text size setting. */
 export function emulateTextScale(textScale) {
-  Dimensions.get('window').fontScale = textScale;
+  // react-native-web resets fontScale to 1 on every resize.
+  function setFontScale() {
+    Dimensions.get('window').fontScale = textScale;
+  }
+  setFontScale();
+  Dimensions.addEventListener('change', setFontScale);
+
   new MutationObserver(() => scaleTextElements(textScale)).observe(
     document.body,
     { subtree: true, childList: true, attributeFilter: ['class'] },
