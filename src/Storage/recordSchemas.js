@@ -23,6 +23,11 @@ const CHECK_OUTCOMES = Object.values(CheckOutcome);
 const isTimestamp = value =>
   typeof value === 'string' && !Number.isNaN(Date.parse(value));
 
+const isSpendInterval = interval =>
+  isTimestamp(interval?.startedAt) &&
+  isTimestamp(interval.endedAt) &&
+  Number.isFinite(interval.amount);
+
 // Ids are part of storage keys, where a dot is the separator.
 const id = string()
   .required()
@@ -131,9 +136,10 @@ export const balanceSnapshotSchema = object({
 export const spendRecordSchema = object({
   cardId: id,
   baseline: object().defined().nullable(),
-  intervals: array(
-    object({ startedAt: timestamp, endedAt: timestamp, amount }),
-  ).required(),
+  // A nested schema per interval would triple the launch time.
+  intervals: array()
+    .required()
+    .test('intervals', intervals => intervals?.every(isSpendInterval)),
 });
 
 export const settingsSchema = object({

@@ -64,6 +64,8 @@ test.each([
   ['plans', '{}'],
   ['plans', '[null,5]'],
   ['balanceSnapshots', ''],
+  ['spendRecords', '[{"cardId":"a","baseline":null,"intervals":[null]}]'],
+  ['spendRecords', '[{"cardId":"a","baseline":null,"intervals":5}]'],
   ['settings', 'null'],
   ['entitlement', '[]'],
   ['schemaVersion', 'one'],
@@ -146,4 +148,36 @@ test('a card without a credential or check settings gets defaults', async () => 
 
   expect(app.select(selectCredential, 'a').hasKey).toBe(false);
   expect(app.select(selectCheckConfig, 'a').endpointUrl).toBe('');
+});
+
+test('any JSON value in any field of a record still opens', async () => {
+  const { entries } = createStoreDependencies({
+    services: [
+      {
+        plan: {},
+        snapshot: {},
+        spendRecord: { baseline: null, intervals: [] },
+        results: [{}],
+      },
+    ],
+  }).storage;
+  entries.delete('schemaVersion');
+  const values = [null, undefined, 5, 'text', true, [], [null], {}, [[]]];
+
+  for (const [key, text] of entries) {
+    const stored = JSON.parse(text);
+    const [record] = [stored].flat();
+    for (const field of Object.keys(record)) {
+      for (const value of values) {
+        const changed = { ...record, [field]: value };
+        const json = JSON.stringify(stored === record ? changed : [changed]);
+        const storage = createFakeStorage(new Map(entries).set(key, json));
+
+        expect([json, (await loadStore({ storage })).status]).toEqual([
+          json,
+          'ready',
+        ]);
+      }
+    }
+  }
 });
