@@ -8,11 +8,15 @@ const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|test|scripts)\/|(^|\/)node_modules\/(react-native-web|react-dom)\//;
 const MAX_BYTECODE_BYTES = 4_500_000;
 
+// React Native ships no Hermes compiler for Linux on Arm.
 const HERMESC_BY_HOST = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
 };
+const host = `${process.platform}-${process.arch}`;
+const hermescName = HERMESC_BY_HOST[host];
 
 function buildBundle(platform, bundlePath) {
   const args = [
@@ -27,14 +31,13 @@ function buildBundle(platform, bundlePath) {
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${path.dirname(bundlePath)}`,
   ];
-  execFileSync(process.execPath, args, { stdio: ['ignore', 'ignore', 2] });
+  execFileSync(process.execPath, args, {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
 }
 
 function compileBytecode(bundlePath, bytecodePath) {
-  const hermescPath = path.join(
-    'node_modules/hermes-compiler/hermesc',
-    HERMESC_BY_HOST[process.platform],
-  );
+  const hermescPath = `node_modules/hermes-compiler/hermesc/${hermescName}`;
   const flags = ['-O', '-w', '-emit-binary', '-output-source-map'];
   execFileSync(hermescPath, [...flags, '-out', bytecodePath, bundlePath], {
     stdio: 'inherit',
@@ -48,8 +51,8 @@ function findForbiddenSources(bundlePath) {
     .filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
 }
 
-function formatMegabytes(byteCount) {
-  return `${(byteCount / 1e6).toFixed(2)} MB`;
+function formatFileSize(filePath) {
+  return `${(statSync(filePath).size / 1e6).toFixed(2)} MB`;
 }
 
 function reportError(message) {
@@ -65,17 +68,18 @@ for (const platform of PLATFORMS) {
   mkdirSync(outputDirectory, { recursive: true });
 
   buildBundle(platform, bundlePath);
-  compileBytecode(bundlePath, bytecodePath);
-
-  const bundleSize = formatMegabytes(statSync(bundlePath).size);
-  const bytecodeBytes = statSync(bytecodePath).size;
-  const bytecodeSize = formatMegabytes(bytecodeBytes);
-  console.log(`${platform}: bundle ${bundleSize}, bytecode ${bytecodeSize}`);
-
+  console.log(`${bundlePath}: ${formatFileSize(bundlePath)}`);
   for (const source of findForbiddenSources(bundlePath)) {
     reportError(`${bundlePath} contains development code: ${source}`);
   }
-  if (bytecodeBytes > MAX_BYTECODE_BYTES) {
+
+  if (!hermescName) {
+    console.warn(`${bytecodePath}: skipped, no hermesc exists for ${host}`);
+    continue;
+  }
+  compileBytecode(bundlePath, bytecodePath);
+  console.log(`${bytecodePath}: ${formatFileSize(bytecodePath)}`);
+  if (statSync(bytecodePath).size > MAX_BYTECODE_BYTES) {
     reportError(`${bytecodePath} exceeds ${MAX_BYTECODE_BYTES} bytes`);
   }
 }

@@ -2,7 +2,7 @@ import notifee, { EventType } from 'react-native-notify-kit';
 
 let pressListener = null;
 let pendingCardId = null;
-let lastNotificationId = null;
+let lastPressKey = null;
 
 function flushPendingPress() {
   if (pressListener && pendingCardId) {
@@ -12,12 +12,13 @@ function flushPendingPress() {
   }
 }
 
-function recordPress(notification) {
+function recordPress({ id, data }) {
   // A cold start can report one press as an event and as the initial
-  // notification.
-  if (notification.id !== lastNotificationId) {
-    lastNotificationId = notification.id;
-    pendingCardId = notification.data?.cardId;
+  // notification. triggerAt distinguishes reminders that reuse an id.
+  const pressKey = `${id}@${data.triggerAt}`;
+  if (pressKey !== lastPressKey) {
+    lastPressKey = pressKey;
+    pendingCardId = data.cardId;
     flushPendingPress();
   }
 }

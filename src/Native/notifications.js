@@ -38,7 +38,7 @@ function scheduleReminder({ id, cardId, title, body, triggerAt }) {
       id,
       title,
       body,
-      data: { cardId },
+      data: { cardId, triggerAt: String(triggerAt) },
       android: { channelId: CHANNEL_ID, smallIcon: 'ic_notification' },
       ios: { sound: 'default' },
     },
