@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import ReminderProvider from '../Components/ReminderProvider';
 import { useTheme } from '../Hooks/useTheme';
 import AddServiceScreen from '../Screens/AddService/AddServiceScreen';
 import CardDetailScreen from '../Screens/CardDetail/CardDetailScreen';
@@ -18,6 +19,7 @@ import RemindersScreen from '../Screens/Reminders/RemindersScreen';
 import RenewalsScreen from '../Screens/Renewals/RenewalsScreen';
 import SettingsScreen from '../Screens/Settings/SettingsScreen';
 import { Route } from './routes';
+import { useReminderNavigation } from './useReminderNavigation';
 
 const Stack = createStackNavigator();
 
@@ -39,43 +41,46 @@ function createNavigationTheme({ colors, isDark }) {
 function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const reminderNavigationProps = useReminderNavigation();
   const isMotionReduced = useReducedMotion();
   const getAnimation = animation => (isMotionReduced ? 'none' : animation);
 
   return (
-    <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          animation: getAnimation('default'),
-          cardStyle: styles.card,
-        }}
-      >
-        <Stack.Screen name={Route.DASHBOARD} component={DashboardScreen} />
-        <Stack.Screen name={Route.ADD_SERVICE} component={AddServiceScreen} />
-        <Stack.Screen name={Route.CARD_EDITOR} component={CardEditorScreen} />
-        <Stack.Screen name={Route.CARD_DETAIL} component={CardDetailScreen} />
-        <Stack.Screen
-          name={Route.PAYWALL}
-          component={PaywallScreen}
-          options={{ animation: getAnimation('slide_from_bottom') }}
-        />
-        <Stack.Screen name={Route.RENEWALS} component={RenewalsScreen} />
-        <Stack.Screen name={Route.SETTINGS} component={SettingsScreen} />
-        <Stack.Screen
-          name={Route.EXCHANGE_RATES}
-          component={ExchangeRatesScreen}
-        />
-        <Stack.Screen name={Route.REMINDERS} component={RemindersScreen} />
-        <Stack.Screen
-          name={Route.IMPORT_BACKUP}
-          component={ImportBackupScreen}
-        />
-        <Stack.Screen name={Route.TERMS} component={TermsScreen} />
-        <Stack.Screen name={Route.PRIVACY} component={PrivacyScreen} />
-        <Stack.Screen name={Route.LICENSES} component={LicensesScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>
+    <ReminderProvider>
+      <NavigationContainer theme={navigationTheme} {...reminderNavigationProps}>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            animation: getAnimation('default'),
+            cardStyle: styles.card,
+          }}
+        >
+          <Stack.Screen name={Route.DASHBOARD} component={DashboardScreen} />
+          <Stack.Screen name={Route.ADD_SERVICE} component={AddServiceScreen} />
+          <Stack.Screen name={Route.CARD_EDITOR} component={CardEditorScreen} />
+          <Stack.Screen name={Route.CARD_DETAIL} component={CardDetailScreen} />
+          <Stack.Screen
+            name={Route.PAYWALL}
+            component={PaywallScreen}
+            options={{ animation: getAnimation('slide_from_bottom') }}
+          />
+          <Stack.Screen name={Route.RENEWALS} component={RenewalsScreen} />
+          <Stack.Screen name={Route.SETTINGS} component={SettingsScreen} />
+          <Stack.Screen
+            name={Route.EXCHANGE_RATES}
+            component={ExchangeRatesScreen}
+          />
+          <Stack.Screen name={Route.REMINDERS} component={RemindersScreen} />
+          <Stack.Screen
+            name={Route.IMPORT_BACKUP}
+            component={ImportBackupScreen}
+          />
+          <Stack.Screen name={Route.TERMS} component={TermsScreen} />
+          <Stack.Screen name={Route.PRIVACY} component={PrivacyScreen} />
+          <Stack.Screen name={Route.LICENSES} component={LicensesScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ReminderProvider>
   );
 }
 

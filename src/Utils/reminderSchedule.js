@@ -1,0 +1,40 @@
+import { addMonths } from 'date-fns/addMonths';
+import { setHours } from 'date-fns/setHours';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subDays } from 'date-fns/subDays';
+import { getNextRenewalDate } from './renewal';
+
+// iOS keeps at most 64 pending notifications for an app.
+export const MAX_REMINDER_COUNT = 64;
+const REMINDER_HOUR = 9;
+
+function createReminder({ card, plan }, monthStart, leadDays) {
+  const renewalDate = getNextRenewalDate(
+    plan.renewalDay,
+    subDays(monthStart, 1),
+  );
+  const triggerDate = setHours(subDays(renewalDate, leadDays), REMINDER_HOUR);
+  const triggerAt = triggerDate.getTime();
+  return { id: `${card.id}.${triggerAt}`, card, plan, renewalDate, triggerAt };
+}
+
+/**
+ * Returns the nearest MAX_REMINDER_COUNT reminders after `now`, soonest first,
+ * for `subscriptions`, a list of { card, plan }.
+ */
+export function listReminders(subscriptions, leadDays, now) {
+  const reminders = [];
+  let monthStart = startOfMonth(now);
+  while (subscriptions.length > 0 && reminders.length < MAX_REMINDER_COUNT) {
+    for (const subscription of subscriptions) {
+      const reminder = createReminder(subscription, monthStart, leadDays);
+      if (reminder.triggerAt > now) {
+        reminders.push(reminder);
+      }
+    }
+    monthStart = addMonths(monthStart, 1);
+  }
+  return reminders
+    .sort((first, second) => first.triggerAt - second.triggerAt)
+    .slice(0, MAX_REMINDER_COUNT);
+}
