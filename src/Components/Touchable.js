@@ -3,14 +3,20 @@ import { useIpMask } from '../Hooks/useIpMask';
 import { sizes } from '../theme';
 
 /** The base of every control: a role, a masked label, press feedback and a 44 pt target. */
-function Touchable({ label, role = 'button', style, ...pressableProps }) {
+function Touchable({
+  label,
+  role = 'button',
+  style,
+  pressedStyle = styles.pressed,
+  ...pressableProps
+}) {
   const maskIps = useIpMask();
   return (
     <Pressable
       role={role}
       aria-label={maskIps(label)}
       {...pressableProps}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
     />
   );
 }

@@ -36,6 +36,30 @@ function getMainLines({ plan, checkConfig }, balance, t, formatters) {
   };
 }
 
+/** The quota window that the headline belongs to, or the balances in other currencies. */
+function getBalanceNote({ snapshot }, t, formatters) {
+  const limitWindow = snapshot.windows.find(
+    ({ period }) => period === snapshot.limitPeriod,
+  );
+  const resetText =
+    limitWindow?.resetsAt &&
+    t('balance.resets', {
+      dateTime: formatters.formatDateTime(limitWindow.resetsAt),
+    });
+  const otherAmounts = snapshot.otherBalances.map(({ total, currency }) =>
+    t('balance.otherBalance', {
+      amount: formatters.formatAmount(total, currency),
+    }),
+  );
+  return [
+    limitWindow && t(`balance.period.${limitWindow.period}`),
+    resetText,
+    ...otherAmounts,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 function getFlags({ snapshot }, balance, t, formatters) {
   const flags = [];
   if (balance.isLow) {
@@ -76,6 +100,7 @@ export function useCardText(service) {
   const { card, plan, latestResult } = service;
 
   const lines = getMainLines(service, balance, t, formatters);
+  const note = balance.amountText && getBalanceNote(service, t, formatters);
   const flags = getFlags(service, balance, t, formatters);
   const renewalText = plan && getRenewalText(plan, today, t);
   const checkText = latestResult && getCheckText(latestResult, t);
@@ -85,6 +110,7 @@ export function useCardText(service) {
     card.isFavorite && t('common.favorite'),
     lines.subtitle,
     lines.hostText ?? `${lines.headline} ${lines.headlineCaption}`,
+    note,
     renewalText,
     ...flags.map(flag => flag.label),
     latestResult && t(`check.outcome.${latestResult.outcome}`),
@@ -93,5 +119,5 @@ export function useCardText(service) {
     .filter(Boolean)
     .join(', ');
 
-  return { ...lines, flags, renewalText, checkText, sentence };
+  return { ...lines, note, flags, renewalText, checkText, sentence };
 }

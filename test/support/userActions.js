@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { advanceTime } from './renderApp';
 
 // Longer than a screen or modal transition and than a mock provider's reply.
@@ -15,8 +16,20 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+// A card's accessible name is a sentence that starts with the card's name.
+const matchCardName = cardName => new RegExp(`^${cardName},`);
+
+export function getCard(cardName) {
+  return screen.getByRole('button', { name: matchCardName(cardName) });
+}
+
 export function openCard(cardName) {
-  return pressButton(new RegExp(`^${cardName},`));
+  return pressButton(matchCardName(cardName));
+}
+
+export async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await advanceTime(SETTLE_DURATION_MS);
 }
 
 export function openSettings() {

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
 import { CHECK_TONES } from '../../Constants/checkTones';
 import { getCardAccents, spacing } from '../../theme';
 import AppText from '../AppText';
@@ -6,6 +6,10 @@ import Circle from '../Circle';
 import Icon from '../Icon';
 import ServiceIcon from '../ServiceIcon';
 import CardChip from './CardChip';
+
+const NO_BREAK_SPACE = '\u00A0';
+// The check chip moves to its own line once the titles would be narrower than this.
+const MIN_TITLE_WIDTH = 108;
 
 function CardHeader({ service, text, palette }) {
   const { card, latestResult, isRefreshing, isChecking } = service;
@@ -21,15 +25,19 @@ function CardHeader({ service, text, palette }) {
         )}
       </Circle>
       <View style={styles.body}>
-        <View style={styles.titles}>
-          <View style={styles.line}>
-            <AppText variant="heading" color={palette.text}>
-              {card.name}
-            </AppText>
+        <View
+          style={[
+            styles.titles,
+            { flexBasis: MIN_TITLE_WIDTH * PixelRatio.getFontScale() },
+          ]}
+        >
+          <AppText variant="heading" color={palette.text}>
+            {card.name}
+            {card.isFavorite && NO_BREAK_SPACE}
             {card.isFavorite && (
-              <Icon name="star" size={16} color={accents.warning} />
+              <Icon name="star" size={15} color={accents.warning} />
             )}
-          </View>
+          </AppText>
           <View style={styles.line}>
             {text.isKeyRejected && (
               <Icon name="error" size={14} color={accents.warning} />
@@ -62,8 +70,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  // The check chip moves to its own line once the titles would be narrower than this.
-  titles: { flexGrow: 1, flexBasis: 128 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
 

@@ -4,6 +4,7 @@ import { useIpMask } from '../../Hooks/useIpMask';
 import { useThemedStyles } from '../../Hooks/useTheme';
 import { getCardAccents, radius, spacing } from '../../theme';
 import { getCardPalette } from '../../Utils/color';
+import AppText from '../AppText';
 import GradientFill from '../GradientFill';
 import Icon from '../Icon';
 import ProgressBar from '../ProgressBar';
@@ -38,6 +39,11 @@ function ServiceCard({ service, ...touchableProps }) {
           trackColor={palette.overlay}
         />
       )}
+      {text.note ? (
+        <AppText variant="caption" color={palette.text}>
+          {text.note}
+        </AppText>
+      ) : null}
       {text.flags.length > 0 && (
         <View style={styles.flags}>
           {text.flags.map(({ icon, label }) => (
@@ -55,7 +61,12 @@ function ServiceCard({ service, ...touchableProps }) {
   );
 
   return touchableProps.onPress ? (
-    <Touchable label={text.sentence} style={styles.card} {...touchableProps}>
+    <Touchable
+      label={text.sentence}
+      style={styles.card}
+      pressedStyle={styles.pressed}
+      {...touchableProps}
+    >
       {content}
     </Touchable>
   ) : (
@@ -74,6 +85,7 @@ const createStyles = ({ shadows }) =>
       borderRadius: radius.panel,
       boxShadow: shadows.panel,
     },
+    pressed: { transform: [{ scale: 0.98 }] },
     corners: { borderRadius: radius.panel },
     flags: {
       flexDirection: 'row',

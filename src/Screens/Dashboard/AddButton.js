@@ -17,7 +17,9 @@ function AddButton({ onPress }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.anchor, { bottom: insets.bottom + spacing.lg }]}>
+    <View
+      style={[styles.anchor, { bottom: Math.max(insets.bottom, spacing.lg) }]}
+    >
       <Touchable
         label={t('dashboard.addService')}
         onPress={onPress}

@@ -55,7 +55,7 @@ function CardGroup({ cardIds, scrollRef, onDraggingChange }) {
         overDrag="vertical"
         dragActivationDelay={DRAG_DELAY_MS}
         enableActiveItemSnap={false}
-        activeItemScale={1.04}
+        activeItemScale={1.05}
         inactiveItemOpacity={0.7}
         itemEntering={null}
         itemExiting={null}

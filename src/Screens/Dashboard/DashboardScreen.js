@@ -41,7 +41,6 @@ function DashboardScreen({ navigation }) {
       <DashboardHeader />
       <Animated.ScrollView
         ref={scrollRef}
-        testID="dashboard-scroll-view"
         contentContainerStyle={[
           styles.content,
           {

@@ -25,7 +25,7 @@ function CostPanel({ group, hasTitle, outdatedRatesDate }) {
           },
         ]}
       />
-      {shares.length > 0 && <ShareBar shares={shares} />}
+      {shares.length > 1 && <ShareBar shares={shares} />}
       {isConverted && outdatedRatesDate && (
         <AppText variant="caption" color="textSecondary">
           {t('renewals.ratesFrom', { date: formatDate(outdatedRatesDate) })}

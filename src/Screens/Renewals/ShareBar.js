@@ -29,7 +29,7 @@ function ShareBar({ shares }) {
           <View key={card.id} style={styles.legendItem}>
             <Circle size={8} backgroundColor={getColor(card)} />
             <AppText variant="caption" color="textSecondary">
-              {`${card.name} ${formatShare(fraction)}`}
+              {`${card.name} · ${formatShare(fraction)}`}
             </AppText>
           </View>
         ))}

@@ -1,6 +1,16 @@
 export default {
   low: 'Low balance',
   asOf: 'As of {{dateTime}}',
+  resets: 'resets {{dateTime}}',
+  otherBalance: 'Also {{amount}}',
+  period: {
+    '5h': '5-hour window',
+    daily: 'Daily limit',
+    weekly: 'Weekly limit',
+    monthly: 'Monthly limit',
+    total: 'Overall limit',
+    other: 'Periodic limit',
+  },
   caption: {
     balance: 'left',
     balance_units: 'units left',

@@ -1,6 +1,16 @@
 export default {
   low: '余额不足',
   asOf: '截至 {{dateTime}}',
+  resets: '{{dateTime}} 重置',
+  otherBalance: '另有 {{amount}}',
+  period: {
+    '5h': '5 小时窗口',
+    daily: '每日限额',
+    weekly: '每周限额',
+    monthly: '每月限额',
+    total: '总限额',
+    other: '周期限额',
+  },
   caption: {
     balance: '剩余',
     balance_units: '额度剩余',
