@@ -74,6 +74,7 @@ export default {
     keys_other:
       '{{count}} cards need their API keys to show a balance. Open each one and tap Add API key.',
     complete: 'Everything you chose is now on this phone.',
+    reminders: 'Renewal reminders:',
     action: 'Go to my cards',
   },
 };

@@ -67,6 +67,7 @@ export default {
     keys_other:
       '有 {{count}} 张卡片需要 API 密钥才能显示余额。请逐张打开并点按“添加 API 密钥”。',
     complete: '所选内容已全部保存到这部手机。',
+    reminders: '续费提醒：',
     action: '查看我的卡片',
   },
 };

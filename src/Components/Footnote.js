@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme';
+import AppText from './AppText';
+
+/** Small print under a ListSection, aligned with its title. */
+function Footnote({ children }) {
+  return (
+    <AppText variant="caption" color="textSecondary" style={styles.text}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { marginHorizontal: spacing.xs },
+});
+
+export default Footnote;
