@@ -1,8 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { PixelRatio } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import EmptyState from '../../Components/EmptyState';
 import ScreenHeader from '../../Components/ScreenHeader';
 import ScreenLayout from '../../Components/ScreenLayout';
+import { useIsSubscriber } from '../../Hooks/useIsSubscriber';
+import { useService } from '../../Hooks/useService';
+import { Route } from '../../Navigations/routes';
+import { getCardPalette } from '../../Utils/color';
+import BalancePanel from './Balance/BalancePanel';
+import ConnectionPanel from './ConnectionPanel';
+import Headline from './Headline';
+import LatencyPanel from './Latency/LatencyPanel';
+import LockedLatencyPanel from './Latency/LockedLatencyPanel';
+import PlanPanel from './PlanPanel';
 
-function CardDetailScreen() {
-  return <ScreenLayout header={<ScreenHeader title="CardDetail" />} />;
+// Screen height divided by the text scale. Below it, the headline scrolls.
+const MIN_HEIGHT_FOR_FIXED_HEADLINE = 560;
+
+function CardDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { cardId } = route.params;
+  const service = useService(cardId);
+  const isSubscriber = useIsSubscriber();
+  const { height } = useSafeAreaFrame();
+  const { card, plan, checkConfig, latestResult } = service;
+
+  if (!card) {
+    return (
+      <ScreenLayout header={<ScreenHeader />}>
+        <EmptyState
+          icon="delete-outline"
+          title={t('cardDetail.deleted.title')}
+          message={t('cardDetail.deleted.message')}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  const isHeadlineFixed =
+    height / PixelRatio.getFontScale() >= MIN_HEIGHT_FOR_FIXED_HEADLINE;
+  const canHaveResults = Boolean(checkConfig.endpointUrl || latestResult);
+  const openEditor = () => navigation.navigate(Route.CARD_EDITOR, { cardId });
+  const openKeyEditor = () =>
+    navigation.navigate(Route.CARD_EDITOR, { cardId, focus: 'apiKey' });
+
+  return (
+    // A tapped reminder can replace cardId on the open screen; key resets its state.
+    <ScreenLayout
+      key={cardId}
+      header={
+        <ScreenHeader
+          title={card.name}
+          palette={getCardPalette(card.colorHex)}
+          action={{
+            icon: 'edit',
+            label: t('cardDetail.edit'),
+            onPress: openEditor,
+          }}
+        >
+          {isHeadlineFixed && <Headline service={service} />}
+        </ScreenHeader>
+      }
+    >
+      {!isHeadlineFixed && <Headline service={service} isStandalone />}
+      <PlanPanel plan={plan} onAddPlan={openEditor} />
+      <BalancePanel service={service} onEditKey={openKeyEditor} />
+      {canHaveResults &&
+        (isSubscriber ? <LatencyPanel card={card} /> : <LockedLatencyPanel />)}
+      <ConnectionPanel service={service} onAddEndpoint={openEditor} />
+    </ScreenLayout>
+  );
 }
 
 export default CardDetailScreen;

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import Notice from '../../../Components/Notice';
+import { BalanceStatus, FailureReason } from '../../../Constants/enums';
+import { useIsOnline } from '../../../Hooks/useIsOnline';
+
+/** Refreshes that can end without changing the snapshot. */
+const UNRECORDED_REASONS = [
+  FailureReason.INTERVAL_SKIPPED,
+  FailureReason.KEYCHAIN_LOCKED,
+];
+
+function getFailureNotice({ status, reason, fetchedAt }, t, onEditKey) {
+  const cause = t(`balance.reason.${reason}`);
+  if (status === BalanceStatus.AUTH_ERROR) {
+    const rejection = t('balance.reason.key_rejected');
+    return {
+      tone: 'error',
+      message:
+        reason === FailureReason.KEY_REJECTED
+          ? rejection
+          : `${rejection}\n${cause}`,
+      onPress: onEditKey,
+    };
+  }
+  if (status === BalanceStatus.UNSUPPORTED) {
+    return { message: `${t('cardDetail.balance.unavailable')}\n${cause}` };
+  }
+  const summaryKey = fetchedAt ? 'failedWithValues' : 'failed';
+  return {
+    icon: 'cloud-off',
+    message: `${t(`cardDetail.balance.${summaryKey}`)}\n${cause}`,
+  };
+}
+
+/** Says why the figures are missing or stale, or why Refresh changed nothing. */
+function BalanceNotices({ snapshot, lastReading, onEditKey }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  // While offline, an earlier network failure is no longer the cause.
+  const isFailureShown =
+    Boolean(snapshot?.failedAt) &&
+    (isOnline || snapshot.status !== BalanceStatus.NETWORK_ERROR);
+  const isReadingUnrecorded =
+    UNRECORDED_REASONS.includes(lastReading?.reason) &&
+    !(isFailureShown && snapshot.reason === lastReading.reason);
+  const offlineKey = snapshot?.fetchedAt ? 'offlineWithValues' : 'offline';
+
+  return (
+    <>
+      {isFailureShown && (
+        // The key makes a repeated failure announce itself again.
+        <Notice
+          key={snapshot.failedAt}
+          {...getFailureNotice(snapshot, t, onEditKey)}
+        />
+      )}
+      {!isOnline && (
+        <Notice
+          icon="wifi-off"
+          message={t(`cardDetail.balance.${offlineKey}`)}
+        />
+      )}
+      {isOnline && isReadingUnrecorded && (
+        <Notice message={t(`balance.reason.${lastReading.reason}`)} />
+      )}
+    </>
+  );
+}
+
+export default BalanceNotices;

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../Components/AppText';
+import ProgressBar from '../../../Components/ProgressBar';
+import { useFormatters } from '../../../Hooks/useFormatters';
+import { useTheme } from '../../../Hooks/useTheme';
+import { spacing } from '../../../theme';
+import { getBalanceSummary } from '../../../Utils/balanceSummary';
+import { toWholePercent } from '../../../Utils/percent';
+
+/** One limit with its bar. hasAmounts adds the figures that the tiles omit. */
+function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatAmount, formatDateTime } = useFormatters();
+  const { period, limit, remaining, resetsAt } = quotaWindow;
+  const fraction =
+    getBalanceSummary({ quotaLimit: limit, remaining })?.remainingFraction ??
+    null;
+  const currentColor = isLow ? colors.warning : colors.primary;
+
+  const statusParts = [
+    fraction === null
+      ? '—'
+      : t('cardDetail.window.left', { percent: toWholePercent(fraction) }),
+  ];
+  if (resetsAt) {
+    const key = Date.parse(resetsAt) > Date.now() ? 'resets' : 'wasReset';
+    statusParts.push(
+      t(`cardDetail.window.${key}`, { dateTime: formatDateTime(resetsAt) }),
+    );
+  }
+
+  return (
+    <View accessible testID="quota-window" style={styles.window}>
+      <View style={styles.labels}>
+        <AppText
+          variant="captionStrong"
+          color={isStale ? 'textSecondary' : 'text'}
+        >
+          {t(`cardDetail.period.${period}`)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {statusParts.join(' · ')}
+        </AppText>
+      </View>
+      {fraction !== null && (
+        <ProgressBar
+          fraction={fraction}
+          color={isStale ? colors.control : currentColor}
+          trackColor={colors.border}
+        />
+      )}
+      {hasAmounts && (
+        <AppText variant="caption" color="textSecondary">
+          {t('cardDetail.window.amounts', {
+            remaining: formatAmount(remaining, currency),
+            limit: formatAmount(limit, currency),
+          })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { gap: spacing.xs },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});
+
+export default QuotaWindow;
