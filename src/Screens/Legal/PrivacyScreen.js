@@ -1,8 +1,15 @@
-import ScreenHeader from '../../Components/ScreenHeader';
-import ScreenLayout from '../../Components/ScreenLayout';
+import LegalDocument from './LegalDocument';
+
+const SECTION_ICONS = {
+  storage: 'smartphone',
+  keys: 'key',
+  network: 'public',
+  purchases: 'storefront',
+  device: 'ios-share',
+};
 
 function PrivacyScreen() {
-  return <ScreenLayout header={<ScreenHeader title="Privacy" />} />;
+  return <LegalDocument textKey="legal.privacy" sectionIcons={SECTION_ICONS} />;
 }
 
 export default PrivacyScreen;

@@ -1,8 +1,15 @@
-import ScreenHeader from '../../Components/ScreenHeader';
-import ScreenLayout from '../../Components/ScreenLayout';
+import LegalDocument from './LegalDocument';
+
+const SECTION_ICONS = {
+  independence: 'link-off',
+  accuracy: 'insights',
+  subscription: 'workspace-premium',
+  billing: 'storefront',
+  warranty: 'gavel',
+};
 
 function TermsScreen() {
-  return <ScreenLayout header={<ScreenHeader title="Terms" />} />;
+  return <LegalDocument textKey="legal.terms" sectionIcons={SECTION_ICONS} />;
 }
 
 export default TermsScreen;

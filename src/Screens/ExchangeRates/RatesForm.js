@@ -1,0 +1,112 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../Components/AppText';
+import Button from '../../Components/Button';
+import ConfirmDialog from '../../Components/ConfirmDialog';
+import Notice from '../../Components/Notice';
+import Panel from '../../Components/Panel';
+import ScreenLayout from '../../Components/ScreenLayout';
+import { useConfirmDialog } from '../../Hooks/useConfirmDialog';
+import { useFormatters } from '../../Hooks/useFormatters';
+import { useTypedRates } from '../../Hooks/useTypedRates';
+import { spacing } from '../../theme';
+import { formatRateTexts, parseRateTexts } from '../../Utils/rateTexts';
+import RateField from './RateField';
+
+function RatesForm({ header }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const { requestConfirmation, dialogProps } = useConfirmDialog();
+  const { homeCurrency, foreignTotals, rates, savedAt, saveRates } =
+    useTypedRates();
+  const currencies = foreignTotals.map(({ currency }) => currency);
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+    defaultValues: formatRateTexts(currencies, rates),
+    mode: 'onTouched',
+  });
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
+
+  usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('rates.discard.title'),
+      message: t('rates.discard.message'),
+      confirmLabel: t('rates.discard.confirm'),
+      cancelLabel: t('rates.discard.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  // Leaves after the render that disables usePreventRemove.
+  useEffect(() => {
+    if (isSubmitSuccessful && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [isSubmitSuccessful, navigation]);
+
+  const submitRates = handleSubmit(async rateTexts => {
+    const { error } = await saveRates(parseRateTexts(rateTexts));
+    if (error) {
+      setError('root.save', { type: error });
+    }
+  });
+
+  function getReturnKeyProps(nextCurrency) {
+    return nextCurrency
+      ? {
+          returnKeyType: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: () => setFocus(nextCurrency),
+        }
+      : { returnKeyType: 'done' };
+  }
+
+  const footer = (
+    <>
+      {errors.root && <Notice tone="error" message={t('common.saveFailed')} />}
+      <Button
+        label={t('common.save')}
+        isBusy={isSubmitting}
+        onPress={() => submitRates()}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout header={header} footer={footer}>
+      <AppText color="textSecondary" style={styles.note}>
+        {t('rates.introduction', { homeCurrency })}
+      </AppText>
+      <Panel style={styles.fields}>
+        {foreignTotals.map((total, index) => (
+          <RateField
+            key={total.currency}
+            control={control}
+            total={total}
+            homeCurrency={homeCurrency}
+            {...getReturnKeyProps(currencies[index + 1])}
+          />
+        ))}
+      </Panel>
+      {savedAt && (
+        <AppText variant="caption" color="textSecondary" style={styles.note}>
+          {t('rates.savedAt', { date: formatDate(savedAt) })}
+        </AppText>
+      )}
+      <ConfirmDialog {...dialogProps} />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { marginHorizontal: spacing.xs },
+  fields: { gap: spacing.lg },
+});
+
+export default RatesForm;
