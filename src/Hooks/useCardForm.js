@@ -1,0 +1,74 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectKeyOrigin } from '../Redux/savedApiKey';
+import { refreshBalance } from '../Redux/thunks/balanceThunks';
+import { deleteCard, saveCard } from '../Redux/thunks/cardThunks';
+import { cardFormSchema } from '../Utils/cardFormSchema';
+import {
+  createBlankService,
+  isAccountChanged,
+  toCardDraft,
+  toFormValues,
+} from '../Utils/cardFormValues';
+import { findProvider } from '../Utils/providerCatalog';
+import { useService } from './useService';
+import { useSettings } from './useSettings';
+
+const resolver = yupResolver(cardFormSchema);
+
+/**
+ * The Card Editor's form for the card `cardId`, or for a new card of
+ * `providerId`. `context` holds the facts about the card that are not editable.
+ */
+export function useCardForm({ cardId = null, providerId, name }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { settings } = useSettings();
+  const savedService = useService(cardId);
+  const savedKeyOrigin = useSelector(state => selectKeyOrigin(state, cardId));
+  // Kept from the first render, so that the form outlives its card's deletion.
+  const [initialService] = useState(() =>
+    cardId ? savedService : createBlankService(findProvider(providerId), name),
+  );
+
+  const { card } = initialService;
+  const context = useMemo(
+    () => ({
+      cardId,
+      providerKind: card.providerKind,
+      providerId: card.providerId,
+      savedKeyOrigin,
+    }),
+    [card, cardId, savedKeyOrigin],
+  );
+  const form = useForm({
+    defaultValues: toFormValues(
+      initialService,
+      settings.homeCurrency ?? t('editor.plan.defaultCurrency'),
+    ),
+    resolver,
+    context,
+    mode: 'onTouched',
+    shouldFocusError: false,
+  });
+
+  async function saveValues(values) {
+    const draft = toCardDraft(values, context);
+    const outcome = await dispatch(saveCard(draft));
+    if (!outcome.error && isAccountChanged(draft, savedService.credential)) {
+      dispatch(refreshBalance(outcome.cardId));
+    }
+    return outcome;
+  }
+
+  return {
+    form,
+    context,
+    savedName: card.name,
+    saveValues,
+    deleteSavedCard: () => dispatch(deleteCard(cardId)),
+  };
+}

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+
+/** Places fields side by side, and wraps them on a narrow screen or with large text. */
+function FieldRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: spacing.md,
+  },
+});
+
+export default FieldRow;

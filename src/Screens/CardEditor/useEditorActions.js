@@ -1,0 +1,117 @@
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useConfirmDialog } from '../../Hooks/useConfirmDialog';
+import { Route } from '../../Navigations/routes';
+
+function createResetAction(routes) {
+  return CommonActions.reset({ index: routes.length - 1, routes });
+}
+
+/** Save, Delete and leaving, with their dialogs. `cardForm` is from useCardForm. */
+export function useEditorActions(cardForm, onInvalid) {
+  const { form, context, savedName, saveValues, deleteSavedCard } = cardForm;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { requestConfirmation, dialogProps } = useConfirmDialog();
+  const { isDirty, isSubmitting } = form.formState;
+  // State changes too late to stop the second tap of a double tap.
+  const isSaving = useRef(false);
+  // Dispatched from an effect, after the render that lifts usePreventRemove.
+  const [exitAction, setExitAction] = useState(null);
+
+  useEffect(() => {
+    if (exitAction) {
+      navigation.dispatch(exitAction);
+    }
+  }, [exitAction, navigation]);
+
+  function showDialog(name, options) {
+    return requestConfirmation({
+      ...t(`editor.dialogs.${name}`, { returnObjects: true }),
+      ...options,
+    });
+  }
+
+  usePreventRemove(
+    (isDirty || isSubmitting) && !exitAction,
+    async ({ data }) => {
+      const options = { icon: 'edit-off', isDestructive: true };
+      if (!isSaving.current && (await showDialog('discard', options))) {
+        navigation.dispatch(data.action);
+      }
+    },
+  );
+
+  async function showSaveFailure(error) {
+    if (error !== 'card_limit') {
+      showDialog('saveFailed', {
+        icon: 'error-outline',
+        isDestructive: true,
+        message: t([`editor.saveErrors.${error}`, 'common.saveFailed']),
+      });
+    } else if (await showDialog('cardLimit', { icon: 'workspace-premium' })) {
+      navigation.navigate(Route.PAYWALL);
+    }
+  }
+
+  async function saveValidValues(values) {
+    const { cardId, error } = await saveValues(values);
+    if (error) {
+      showSaveFailure(error);
+    } else if (context.cardId) {
+      setExitAction(StackActions.popTo(Route.CARD_DETAIL, { cardId }));
+    } else {
+      const [dashboardRoute] = navigation.getState().routes;
+      const detailRoute = { name: Route.CARD_DETAIL, params: { cardId } };
+      setExitAction(createResetAction([dashboardRoute, detailRoute]));
+    }
+  }
+
+  async function handleSave() {
+    if (isSaving.current) {
+      return;
+    }
+    isSaving.current = true;
+    Keyboard.dismiss();
+    await form.handleSubmit(saveValidValues, onInvalid)();
+    isSaving.current = false;
+  }
+
+  async function handleDelete() {
+    const isConfirmed = await showDialog('delete', {
+      icon: 'delete-outline',
+      isDestructive: true,
+      title: t('editor.deleteTitle', { name: savedName }),
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    const { error } = await deleteSavedCard();
+    if (error) {
+      showDialog('deleteFailed', {
+        icon: 'error-outline',
+        isDestructive: true,
+        message: t('common.saveFailed'),
+      });
+      return;
+    }
+    const otherRoutes = navigation
+      .getState()
+      .routes.filter(route => route.params?.cardId !== context.cardId);
+    setExitAction(createResetAction(otherRoutes));
+  }
+
+  return {
+    dialogProps,
+    isBusy: isSubmitting || exitAction !== null,
+    handleSave,
+    handleDelete,
+  };
+}
