@@ -102,7 +102,8 @@ export function useCardText(service) {
   const lines = getMainLines(service, balance, t, formatters);
   const note = balance.amountText && getBalanceNote(service, t, formatters);
   const flags = getFlags(service, balance, t, formatters);
-  const renewalText = plan && getRenewalText(plan, today, t);
+  // The editor previews a plan before its renewal day is chosen.
+  const renewalText = plan?.renewalDay && getRenewalText(plan, today, t);
   const checkText = latestResult && getCheckText(latestResult, t);
 
   const sentence = [

@@ -1,7 +1,7 @@
 export const Route = {
   DASHBOARD: 'Dashboard',
   ADD_SERVICE: 'AddService',
-  /** Params: { providerId } for a new card, or { cardId }. */
+  /** Params: { providerId, name } for a new card, or { cardId, focus }. */
   CARD_EDITOR: 'CardEditor',
   /** Params: { cardId }. */
   CARD_DETAIL: 'CardDetail',
