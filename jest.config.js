@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   'd3-[^/]+',
   'immer',
-  'internmap',
   'p-limit',
   'react-redux',
   'uuid',
