@@ -19,6 +19,11 @@ const PBXPROJ_PATH = `${XCODE_PROJECT}/project.pbxproj`;
 const ASSET_CATALOG = `${IOS_SOURCES}/Images.xcassets`;
 const ICON_FONT_DIRECTORY =
   'node_modules/@react-native-vector-icons/material-icons/fonts';
+const USAGE_DESCRIPTION_KEYS = [
+  'NSLocalNetworkUsageDescription',
+  // App Store Connect requires it because react-native-blob-util links Photos.
+  'NSPhotoLibraryUsageDescription',
+];
 
 function readPlist(fileName) {
   return plist.parse(readText(`${IOS_SOURCES}/${fileName}`));
@@ -81,18 +86,36 @@ export function checkInfoPlist() {
   assert.deepEqual(info.NSAppTransportSecurity, {
     NSAllowsArbitraryLoads: true,
   });
-  assert.ok(
-    info.NSLocalNetworkUsageDescription,
-    'NSLocalNetworkUsageDescription is missing',
-  );
   const fontNames = [FONT_DIRECTORY, ICON_FONT_DIRECTORY].flatMap(directory =>
     readdirSync(directory),
   );
   assert.deepEqual(new Set(info.UIAppFonts), new Set(fontNames));
-  for (const language of info.CFBundleLocalizations) {
-    const stringsPath = `${IOS_SOURCES}/${language}.lproj/InfoPlist.strings`;
-    assertFileExists(stringsPath, 'CFBundleLocalizations');
+}
+
+export function checkUsageDescriptions() {
+  const info = readPlist('Info.plist');
+  for (const key of USAGE_DESCRIPTION_KEYS) {
+    assert.ok(info[key], `Info.plist omits ${key}`);
+    for (const language of info.CFBundleLocalizations) {
+      const stringsPath = `${IOS_SOURCES}/${language}.lproj/InfoPlist.strings`;
+      assert.ok(
+        readText(stringsPath).includes(`"${key}"`),
+        `${stringsPath} omits ${key}`,
+      );
+    }
   }
+}
+
+export function checkSceneDelegate() {
+  const { UISceneConfigurations } =
+    readPlist('Info.plist').UIApplicationSceneManifest;
+  const [{ UISceneDelegateClassName }] =
+    UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const className = UISceneDelegateClassName.split('.').at(-1);
+  assertFileExists(
+    `${IOS_SOURCES}/${className}.swift`,
+    'UISceneDelegateClassName',
+  );
 }
 
 export function checkPrivacyManifest() {
