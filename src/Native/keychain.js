@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   ACCESSIBLE,
   ERROR_CODE,
@@ -19,9 +20,9 @@ async function getApiKey(cardId) {
     const entry = await getGenericPassword({ service: getServiceName(cardId) });
     return entry ? { origin: entry.username, apiKey: entry.password } : null;
   } catch (error) {
-    // Android reports an undecryptable entry with this code. Other errors, such
-    // as a locked keychain, do not mean that the API key is lost.
-    if (error.code === ERROR_CODE.INTERNAL_ERROR) {
+    // Android reports an undecryptable entry with this code. iOS uses it for any
+    // unmapped OSStatus, which does not mean that the API key is lost.
+    if (Platform.OS === 'android' && error.code === ERROR_CODE.INTERNAL_ERROR) {
       return null;
     }
     throw error;
@@ -45,7 +46,7 @@ async function removeApiKey(cardId) {
 }
 
 async function listCardIds() {
-  // Android also lists Keystore aliases that other libraries created.
+  // iOS also lists the entries that other libraries created.
   const services = await getAllGenericPasswordServices();
   return services
     .filter(service => service.startsWith(SERVICE_PREFIX))
