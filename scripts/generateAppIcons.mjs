@@ -49,20 +49,17 @@ const source = new DOMParser().parseFromString(
   'image/svg+xml',
 );
 
-function renderIcon(sizePx, { layerIds, margin, cornerRadius }) {
+function renderIcon(sizePx, { layerIds, margin, cornerRadius = 0 }) {
   const canvasSize = ARTWORK_SIZE + 2 * margin;
+  const clipPath = cornerRadius > 0 ? 'url(#outline)' : 'none';
   const layers = layerIds.map(layerId => source.getElementById(layerId));
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" viewBox="${-margin} ${-margin} ${canvasSize} ${canvasSize}">
       ${source.getElementsByTagName('defs')[0]}
       <clipPath id="outline">
-        <rect width="${ARTWORK_SIZE}" height="${ARTWORK_SIZE}" rx="${
-    cornerRadius ?? 0
-  }"/>
+        <rect width="${ARTWORK_SIZE}" height="${ARTWORK_SIZE}" rx="${cornerRadius}"/>
       </clipPath>
-      <g clip-path="${cornerRadius ? 'url(#outline)' : 'none'}">${layers.join(
-    '',
-  )}</g>
+      <g clip-path="${clipPath}">${layers.join('')}</g>
     </svg>`;
   return sharp(Buffer.from(svg)).resize(sizePx, sizePx);
 }
