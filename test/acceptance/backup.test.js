@@ -16,11 +16,7 @@ async function exportBackup({ fileSystem }) {
 }
 
 const listButtonLabels = () =>
-  screen
-    .getAllByRole('button')
-    .map(
-      button => button.props['aria-label'] ?? button.props.accessibilityLabel,
-    );
+  screen.getAllByRole('button').map(button => button.props.accessibilityLabel);
 
 test('an export is a dated file without keys, balances or the entitlement', async () => {
   const app = await renderApp({

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../Components/AppText';
 import Button from '../../Components/Button';
-import Notice from '../../Components/Notice';
+import IconCircle from '../../Components/IconCircle';
 import Panel from '../../Components/Panel';
+import { useAnnouncement } from '../../Hooks/useAnnouncement';
 import { useReminders } from '../../Hooks/useReminders';
+import { spacing } from '../../theme';
 
 /** Says why reminders will not arrive, and offers the one action that fixes it. */
 function BlockedPanel() {
@@ -15,14 +18,20 @@ function BlockedPanel() {
     undetermined: requestPermission,
     failed: reschedule,
   };
+  const title = t(`reminders.blocked.${status}.title`);
+  useAnnouncement(title);
 
   return (
     <Panel>
-      <Notice
-        tone={status === 'failed' ? 'error' : 'warning'}
-        icon="notifications-off"
-        message={t(`reminders.blocked.${status}.title`)}
-      />
+      <View style={styles.heading}>
+        <IconCircle
+          icon="notifications-off"
+          tone={status === 'failed' ? 'error' : 'warning'}
+        />
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+      </View>
       <AppText color="textSecondary">
         {t(`reminders.blocked.${status}.message`)}
       </AppText>
@@ -34,5 +43,9 @@ function BlockedPanel() {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});
 
 export default BlockedPanel;

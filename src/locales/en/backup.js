@@ -60,7 +60,7 @@ export default {
     title_other: 'Room for {{count}} more free cards',
     fullTitle: 'No room for more free cards',
     message:
-      'Choose which to import, or subscribe to add them all. You can import the rest later from the same file.',
+      'Untick a card to choose another, or subscribe to add them all. You can import the rest later from the same file.',
     fullMessage:
       'Subscribe to add these cards, or delete some of yours and import the file again.',
     action: 'Get Meterdeck Plus',
