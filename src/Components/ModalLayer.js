@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -17,6 +17,8 @@ import { spacing } from '../theme';
 import Touchable from './Touchable';
 
 const TRANSITION_MS = 160;
+// iOS refuses to present a modal while it is still dismissing the previous one.
+const NATIVE_DISMISS_MS = 60;
 const SLIDE_DISTANCE = 48;
 
 /**
@@ -28,27 +30,26 @@ function ModalLayer({ isVisible, isCentered, onClose, onHidden, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [isMounted, setIsMounted] = useState(false);
+  const wasShown = useRef(false);
   const progress = useSharedValue(0);
   const notifyHidden = useEffectEvent(() => onHidden?.());
 
   useEffect(() => {
+    progress.set(withTiming(isVisible ? 1 : 0, { duration: TRANSITION_MS }));
     if (isVisible) {
       Keyboard.dismiss();
+      wasShown.current = true;
       setIsMounted(true);
     }
-    progress.set(withTiming(isVisible ? 1 : 0, { duration: TRANSITION_MS }));
-  }, [isVisible, progress]);
-
-  useEffect(() => {
-    if (isVisible || !isMounted) {
+    if (isVisible || !wasShown.current) {
       return undefined;
     }
-    const timer = setTimeout(() => {
-      setIsMounted(false);
-      notifyHidden();
-    }, TRANSITION_MS);
-    return () => clearTimeout(timer);
-  }, [isVisible, isMounted]);
+    const timers = [
+      setTimeout(() => setIsMounted(false), TRANSITION_MS),
+      setTimeout(() => notifyHidden(), TRANSITION_MS + NATIVE_DISMISS_MS),
+    ];
+    return () => timers.forEach(timer => clearTimeout(timer));
+  }, [isVisible, progress]);
 
   const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slide = useAnimatedStyle(() => ({
@@ -72,6 +73,7 @@ function ModalLayer({ isVisible, isCentered, onClose, onHidden, children }) {
       >
         <Touchable
           aria-hidden
+          accessible={false}
           focusable={false}
           onPress={onClose}
           style={StyleSheet.absoluteFill}

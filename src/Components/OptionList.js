@@ -46,6 +46,7 @@ function OptionList({ options, value, searchLabel, onSelect }) {
         data={matchingOptions}
         keyExtractor={option => String(option.value)}
         renderItem={renderOption}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <AppText color="textSecondary" isCentered style={styles.empty}>

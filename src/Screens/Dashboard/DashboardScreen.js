@@ -26,6 +26,8 @@ function DashboardScreen({ navigation }) {
   const { isRefreshing, refreshAll } = useRefreshAll();
   const hasCards = cardCount > 0;
   const hasVisibleCards = favoriteIds.length + otherIds.length > 0;
+  // Android disables the pull gesture through `enabled`, iOS through `bounces`.
+  const canPull = hasVisibleCards && !isDragging;
 
   function handleAdd() {
     if (canAddCard) {
@@ -41,6 +43,7 @@ function DashboardScreen({ navigation }) {
       <DashboardHeader />
       <Animated.ScrollView
         ref={scrollRef}
+        bounces={canPull}
         contentContainerStyle={[
           styles.content,
           {
@@ -50,7 +53,7 @@ function DashboardScreen({ navigation }) {
         ]}
         refreshControl={
           <RefreshControl
-            enabled={hasVisibleCards && !isDragging}
+            enabled={canPull}
             refreshing={isRefreshing}
             onRefresh={refreshAll}
             tintColor={colors.primary}
