@@ -45,7 +45,5 @@ export function searchProviders(query) {
 
 /** Returns the supported relay that `query` names, or undefined. */
 export function findRelayName(query) {
-  return query === ''
-    ? undefined
-    : RELAY_NAMES.find(name => matchesQuery(name, query));
+  return RELAY_NAMES.find(name => matchesQuery(query, name));
 }

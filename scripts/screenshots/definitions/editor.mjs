@@ -70,7 +70,7 @@ export default [
     waitForText(/^Key rejected\./),
   ]),
   defineScreenshot('new-custom', addCard('addService.customTitle'), FULL),
-  defineScreenshot('preset-plan', editCard('Claude'), FULL),
+  defineScreenshot('preset-plan', editCard('Claude,'), FULL),
   defineScreenshot(
     'errors',
     [
@@ -112,7 +112,7 @@ export default [
     MAIN,
   ),
   defineScreenshot('sheet-preset', [
-    ...editCard('Claude'),
+    ...editCard('Claude,'),
     press('editor.plan.preset'),
   ]),
   defineScreenshot('sheet-currency', [

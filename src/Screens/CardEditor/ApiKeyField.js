@@ -60,10 +60,11 @@ function ApiKeyField({ context }) {
               key={keyAction}
               isCompact
               variant={
-                keyAction === KeyAction.REMOVE ? 'destructiveText' : 'text'
+                keyAction === KeyAction.REMOVE ? 'destructive' : 'secondary'
               }
               label={t(`editor.credentials.keyActions.${keyAction}`)}
               onPress={() => applyAction(keyAction)}
+              style={styles.action}
             />
           ))}
         </View>
@@ -73,11 +74,8 @@ function ApiKeyField({ context }) {
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginVertical: -spacing.sm,
-  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
 });
 
 export default ApiKeyField;

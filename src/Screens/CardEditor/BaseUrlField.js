@@ -1,6 +1,5 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import IconCircle from '../../Components/IconCircle';
 import { getCheckEndpointUrl, isInsecureBaseUrl } from '../../Utils/baseUrl';
 import { parseHttpUrl } from '../../Utils/url';
 import FormTextField, { URL_INPUT_PROPS } from './FormTextField';
@@ -38,7 +37,6 @@ function BaseUrlField() {
       {isInsecure && (
         <FormToggle
           name="allowsInsecureHttp"
-          leading={<IconCircle icon="lock-open" tone="warning" />}
           title={t('editor.credentials.allowHttp')}
           subtitle={t('editor.credentials.allowHttpWarning')}
         />

@@ -23,14 +23,7 @@ export function useEditorActions(cardForm, onInvalid) {
   const { isDirty, isSubmitting } = form.formState;
   // State changes too late to stop the second tap of a double tap.
   const isSaving = useRef(false);
-  // Dispatched from an effect, after the render that lifts usePreventRemove.
   const [exitAction, setExitAction] = useState(null);
-
-  useEffect(() => {
-    if (exitAction) {
-      navigation.dispatch(exitAction);
-    }
-  }, [exitAction, navigation]);
 
   function showDialog(name, options) {
     return requestConfirmation({
@@ -49,6 +42,13 @@ export function useEditorActions(cardForm, onInvalid) {
     },
   );
 
+  // Declared after usePreventRemove, so that its guard is lifted before this runs.
+  useEffect(() => {
+    if (exitAction) {
+      navigation.dispatch(exitAction);
+    }
+  }, [exitAction, navigation]);
+
   async function showSaveFailure(error) {
     if (error !== 'card_limit') {
       showDialog('saveFailed', {
@@ -64,6 +64,7 @@ export function useEditorActions(cardForm, onInvalid) {
   async function saveValidValues(values) {
     const { cardId, error } = await saveValues(values);
     if (error) {
+      isSaving.current = false;
       showSaveFailure(error);
     } else if (context.cardId) {
       setExitAction(StackActions.popTo(Route.CARD_DETAIL, { cardId }));
@@ -74,14 +75,18 @@ export function useEditorActions(cardForm, onInvalid) {
     }
   }
 
-  async function handleSave() {
+  function handleInvalid(errors) {
+    isSaving.current = false;
+    onInvalid(errors);
+  }
+
+  function handleSave() {
     if (isSaving.current) {
       return;
     }
     isSaving.current = true;
     Keyboard.dismiss();
-    await form.handleSubmit(saveValidValues, onInvalid)();
-    isSaving.current = false;
+    form.handleSubmit(saveValidValues, handleInvalid)();
   }
 
   async function handleDelete() {

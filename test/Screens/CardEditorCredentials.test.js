@@ -1,0 +1,198 @@
+import { act, screen } from '@testing-library/react-native';
+import { MOCK_URLS } from '../../dev/mockProviders/mockUrls';
+import { TEST_API_KEYS } from '../../dev/testApiKeys';
+import {
+  openNewCardEditor,
+  openSavedCardEditor,
+  readRecords,
+} from '../support/editorActions';
+import { enterText, pressButton, pressControl } from '../support/userActions';
+
+const RELAY = 'OpenAI-compatible relay';
+const HTTP_SWITCH = /^Allow unencrypted http, Your key will travel unencrypted/;
+const savedRelay = {
+  providerId: 'relay',
+  baseUrl: MOCK_URLS.oneApi,
+  apiKey: TEST_API_KEYS.valid,
+  snapshot: { remaining: 7 },
+};
+
+describe('a new key', () => {
+  test('is not asked for by a service without a balance', async () => {
+    await openNewCardEditor('Claude');
+
+    expect(screen.queryByText('Credentials')).toBeNull();
+  });
+
+  test('can be pasted, and is masked until shown', async () => {
+    const { clipboard } = await openNewCardEditor('DeepSeek');
+    const input = screen.getByLabelText('API key');
+    clipboard.setString(` ${TEST_API_KEYS.valid}\n`);
+    await pressButton('Paste key');
+    expect(input).toHaveDisplayValue(TEST_API_KEYS.valid);
+    expect(input).toHaveProp('secureTextEntry', true);
+
+    await pressButton('Show key');
+
+    expect(input).toHaveProp('secureTextEntry', false);
+  });
+
+  test('is kept when the clipboard is empty', async () => {
+    await openNewCardEditor('DeepSeek');
+    await enterText('API key', TEST_API_KEYS.valid);
+    await pressButton('Paste key');
+
+    expect(screen.getByText(/^There is no text to paste/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(TEST_API_KEYS.valid)).toBeOnTheScreen();
+  });
+
+  test('is stored only in the keychain and loads the balance at once', async () => {
+    const { keychain, storage } = await openNewCardEditor('DeepSeek');
+    await enterText('API key', `Bearer ${TEST_API_KEYS.valid}`);
+    await enterText('Warn when the balance is below', '100');
+    await pressButton('Save');
+
+    expect([...keychain.entries.values()]).toEqual([
+      { origin: 'https://api.deepseek.com', apiKey: TEST_API_KEYS.valid },
+    ]);
+    expect(JSON.stringify([...storage.entries])).not.toContain('sk-test');
+    expect(screen.getAllByText(/CN¥86\.40/)).not.toEqual([]);
+    expect(screen.getByText('Low balance')).toBeOnTheScreen();
+  });
+});
+
+describe('a saved key', () => {
+  test('stays, with its balance and no request, after an unrelated edit', async () => {
+    const { keychain, storage, fetch } = await openSavedCardEditor(savedRelay);
+    await enterText('Name', 'Renamed');
+    await pressButton('Save');
+
+    expect(keychain.entries.size).toBe(1);
+    expect(readRecords(storage, 'balanceSnapshots')[0].remaining).toBe(7);
+    expect(fetch).not.toHaveBeenCalled();
+  });
+
+  test('can be replaced, which refreshes the balance', async () => {
+    const { cardId, keychain } = await openSavedCardEditor(savedRelay);
+    await pressButton('Replace key');
+    await enterText('API key', TEST_API_KEYS.lowBalance);
+    await pressButton('Save');
+
+    expect(keychain.entries.get(cardId).apiKey).toBe(TEST_API_KEYS.lowBalance);
+    expect(screen.getAllByText(/\$4\.10/)).not.toEqual([]);
+  });
+
+  test('is removed on Save, not before', async () => {
+    const { keychain } = await openSavedCardEditor(savedRelay);
+    await pressButton('Remove key');
+    expect(keychain.entries.size).toBe(1);
+
+    await pressButton('Save');
+
+    expect(keychain.entries.size).toBe(0);
+  });
+
+  test('stays when its removal is undone', async () => {
+    const { keychain } = await openSavedCardEditor(savedRelay);
+    await pressButton('Remove key');
+    await pressButton('Keep saved key');
+    await pressButton('Save');
+
+    expect(keychain.entries.size).toBe(1);
+  });
+
+  test('is neither tested nor saved for another origin', async () => {
+    const { storage, fetch } = await openSavedCardEditor(savedRelay);
+    await enterText('Base URL', MOCK_URLS.liteLlm);
+    await pressButton('Test key');
+    await pressButton('Save');
+
+    expect(screen.getByText(/^The address changed/)).toBeOnTheScreen();
+    expect(fetch).not.toHaveBeenCalled();
+    expect(readRecords(storage, 'credentials')[0].baseUrl).toBe(
+      MOCK_URLS.oneApi,
+    );
+  });
+
+  test('applies again once the base URL is back at its origin', async () => {
+    await openSavedCardEditor(savedRelay);
+    await enterText('Base URL', MOCK_URLS.liteLlm);
+    await enterText('Base URL', `${MOCK_URLS.oneApi}/v1`);
+    await pressButton('Test key');
+
+    expect(screen.getByText(/^Works · \$31\.20 left/)).toBeOnTheScreen();
+  });
+});
+
+describe('Test key', () => {
+  test('asks for a key when there is none', async () => {
+    await openNewCardEditor('DeepSeek');
+    await pressButton('Test key');
+
+    expect(screen.getByText('Enter a key to test')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [TEST_API_KEYS.valid, 'Works · CN¥86.40 left'],
+    [TEST_API_KEYS.wrong, /^Key rejected\./],
+    [TEST_API_KEYS.rateLimited, /^Too many requests/],
+  ])('with %s reports %s until the key changes', async (apiKey, message) => {
+    await openNewCardEditor('DeepSeek');
+    await enterText('API key', apiKey);
+    await pressButton('Test key');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+
+    await enterText('API key', `${apiKey}2`);
+
+    expect(screen.queryByText(message)).toBeNull();
+  });
+
+  test('ignores a reply that arrives after the key changed', async () => {
+    let rejectRequest;
+    const fetch = () => new Promise((_, reject) => (rejectRequest = reject));
+    await openNewCardEditor('DeepSeek', { fetch });
+    await enterText('API key', TEST_API_KEYS.wrong);
+    await pressButton('Test key');
+    await enterText('API key', TEST_API_KEYS.valid);
+
+    await act(async () => rejectRequest(new TypeError('Network failure')));
+
+    expect(screen.queryByText(/couldn't be reached/)).toBeNull();
+  });
+
+  test('just before Save leaves a new-api card with its balance', async () => {
+    await openNewCardEditor(RELAY);
+    await enterText('Base URL', MOCK_URLS.newApi);
+    await enterText('API key', TEST_API_KEYS.valid);
+    await pressButton('Test key');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+    expect(screen.getAllByText(/\$31\.20/)).not.toEqual([]);
+  });
+});
+
+describe('a public http relay', () => {
+  test('receives the key only after the switch is turned on', async () => {
+    const { fetch } = await openNewCardEditor(RELAY);
+    await enterText('Base URL', 'http://one-api.example.com');
+    await enterText('API key', TEST_API_KEYS.valid);
+    await pressButton('Test key');
+    expect(screen.getByText(/^The key was not sent/)).toBeOnTheScreen();
+    expect(fetch).not.toHaveBeenCalled();
+
+    await pressControl('switch', HTTP_SWITCH);
+    await pressButton('Test key');
+
+    expect(screen.getByText(/^Works/)).toBeOnTheScreen();
+  });
+
+  test('loses the consent when its origin changes', async () => {
+    await openNewCardEditor(RELAY);
+    await enterText('Base URL', 'http://one.example.com');
+    await pressControl('switch', HTTP_SWITCH);
+    await enterText('Base URL', 'http://two.example.com');
+
+    expect(screen.getByRole('switch', { name: HTTP_SWITCH })).not.toBeChecked();
+  });
+});

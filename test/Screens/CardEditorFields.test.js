@@ -1,0 +1,198 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView, View } from 'react-native';
+import {
+  chooseOption,
+  openNewCardEditor,
+  openSavedCardEditor,
+  readRecords,
+} from '../support/editorActions';
+import { advanceTime } from '../support/renderApp';
+import { enterText, pressButton, pressControl } from '../support/userActions';
+
+describe('appearance', () => {
+  test('the preview follows the name and the price', async () => {
+    await openNewCardEditor('Claude');
+    await enterText('Name', 'Work');
+    await enterText('Monthly price', '19,99');
+
+    expect(
+      screen.getByLabelText(/^Work,.*\$19\.99 \/ month$/),
+    ).toBeOnTheScreen();
+  });
+
+  test('a searched icon, a palette colour and the switches are saved', async () => {
+    const { storage } = await openNewCardEditor('Claude');
+    await pressButton(/^Icon,/);
+    await enterText('Search icons', 'robot');
+    expect(screen.queryByRole('radio', { name: 'Rocket' })).toBeNull();
+    await pressControl('radio', 'Robot');
+    await pressButton('More colours');
+    await pressControl('radio', 'Magenta');
+    await pressControl('switch', 'Favourite');
+    await pressControl('switch', 'Show on dashboard');
+    await pressButton('Save');
+
+    expect(readRecords(storage, 'cards')).toMatchObject([
+      {
+        iconKey: 'smart-toy',
+        colorHex: '#A82C9C',
+        isFavorite: true,
+        isVisible: false,
+      },
+    ]);
+  });
+
+  test('a hex colour is applied only when it is valid', async () => {
+    await openNewCardEditor('Claude');
+    await pressButton('More colours');
+    await enterText('Hex colour', 'red');
+    await pressButton('Use this colour');
+    expect(screen.getByText(/^Enter 3 or 6 hex digits/)).toBeOnTheScreen();
+
+    await enterText('Hex colour', 'fe0');
+    await pressButton('Use this colour');
+
+    expect(screen.getByRole('radio', { name: '#FFEE00' })).toBeChecked();
+  });
+});
+
+describe('plan', () => {
+  test('a preset copies its price and currency, and the price stays editable', async () => {
+    const { storage } = await openNewCardEditor('Kimi');
+    await chooseOption('Preset', /^Pro,/);
+    expect(screen.getByLabelText('Monthly price')).toHaveDisplayValue('199.00');
+
+    await enterText('Monthly price', '180');
+    await chooseOption('Renewal day', '31');
+    await pressButton('Save');
+
+    expect(readRecords(storage, 'plans')).toMatchObject([
+      {
+        presetId: 'kimi-pro',
+        monthlyPrice: 180,
+        currency: 'CNY',
+        renewalDay: 31,
+      },
+    ]);
+  });
+
+  test('the chosen currency is saved', async () => {
+    const { storage } = await openSavedCardEditor({ plan: {} });
+    await chooseOption('Currency', /^EUR/);
+    await pressButton('Save');
+
+    expect(readRecords(storage, 'plans')[0].currency).toBe('EUR');
+  });
+
+  test('a price without a renewal day is not saved', async () => {
+    const { storage } = await openNewCardEditor('Claude');
+    await enterText('Monthly price', '20');
+    await pressButton('Save');
+
+    expect(screen.getByText('Choose the day it renews')).toBeOnTheScreen();
+    expect(readRecords(storage, 'cards')).toEqual([]);
+  });
+
+  test('clearing the price says "No plan" and removes the plan', async () => {
+    const { storage } = await openSavedCardEditor({ plan: {} });
+    expect(screen.queryByText('No plan')).toBeNull();
+    await enterText('Monthly price', '');
+    expect(screen.getByText('No plan')).toBeOnTheScreen();
+    await pressButton('Save');
+
+    expect(readRecords(storage, 'plans')).toEqual([]);
+  });
+});
+
+describe('connection check', () => {
+  test('the method and the timeout are saved', async () => {
+    const { storage } = await openNewCardEditor('Claude');
+    await pressControl('radio', 'GET');
+    await enterText('Timeout (seconds)', '2');
+    await pressButton('Save');
+
+    expect(readRecords(storage, 'checkConfigs')).toMatchObject([
+      { method: 'GET', timeoutMs: 2000 },
+    ]);
+  });
+
+  test('an error appears on leaving a field and clears while typing', async () => {
+    await openNewCardEditor('Claude');
+    await enterText('Timeout (seconds)', '90');
+    expect(screen.getByText('Enter 1 to 60')).toBeOnTheScreen();
+
+    fireEvent.changeText(screen.getByLabelText('Timeout (seconds)'), '9');
+    await advanceTime();
+
+    expect(screen.queryByText('Enter 1 to 60')).toBeNull();
+  });
+
+  test('the endpoint follows the base URL until it is edited', async () => {
+    await openNewCardEditor('OpenAI-compatible relay');
+    const endpointInput = screen.getByLabelText('Endpoint URL');
+    await enterText('Base URL', 'one.example.com/v1/');
+    expect(endpointInput).toHaveDisplayValue(
+      'https://one.example.com/v1/models',
+    );
+
+    await enterText('Endpoint URL', '');
+    await enterText('Base URL', '');
+    await enterText('Base URL', 'two.example.com');
+
+    expect(endpointInput).toHaveDisplayValue('');
+  });
+
+  test.each([
+    [
+      'https://relay.example.com/v1/models',
+      'https://two.example.com/v1/models',
+    ],
+    ['https://status.example.com/', 'https://status.example.com/'],
+  ])('the saved endpoint %s becomes %s', async (endpointUrl, expectedUrl) => {
+    await openSavedCardEditor({
+      providerId: 'relay',
+      checkConfig: { endpointUrl },
+    });
+    await enterText('Base URL', 'two.example.com');
+
+    expect(screen.getByLabelText('Endpoint URL')).toHaveDisplayValue(
+      expectedUrl,
+    );
+  });
+});
+
+test('with hideIps, the masked text never replaces the real value', async () => {
+  const baseUrl = 'http://192.168.1.20:3000';
+  const { storage } = await openSavedCardEditor(
+    { providerId: 'relay', baseUrl },
+    { hideIps: true },
+  );
+  const input = screen.getByLabelText('Base URL');
+  expect(input).toHaveDisplayValue('http://•••.•••.•••.•••:3000');
+
+  fireEvent.changeText(input, `${input.props.value}/v1`);
+  await enterText('Name', 'Home');
+  await pressButton('Save');
+
+  expect(readRecords(storage, 'cards')[0].name).toBe('Home');
+  expect(readRecords(storage, 'credentials')[0].baseUrl).toBe(baseUrl);
+});
+
+test('the focused field scrolls into view when the keyboard opens', async () => {
+  const fieldOffset = 900;
+  await openNewCardEditor('Claude');
+  fireEvent(screen.getByLabelText('Endpoint URL'), 'focus');
+  View.prototype.measureLayout.mockImplementationOnce((_parent, onLayout) =>
+    onLayout(0, fieldOffset),
+  );
+
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { screenY: 500, height: 344 },
+    }),
+  );
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+    y: fieldOffset,
+  });
+});
