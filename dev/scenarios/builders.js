@@ -1,40 +1,16 @@
-import { BalanceStatus, ProviderKind } from '../../src/Constants/enums';
-import { DEFAULT_CHECK_TIMEOUT_MS } from '../../src/Constants/limits';
+import { createReading } from '../../src/Api/balanceReading';
+import { ProviderKind } from '../../src/Constants/enums';
+import {
+  DEFAULT_CHECK_CONFIG,
+  DEFAULT_CREDENTIAL,
+  DEFAULT_SETTINGS,
+} from '../../src/Storage/defaultRecords';
 import { getCheckEndpointUrl, getKeyOrigin } from '../../src/Utils/baseUrl';
 import { isIpAddress } from '../../src/Utils/ipAddress';
 import { findProvider } from '../../src/Utils/providerCatalog';
 import { getHostname, parseHttpUrl } from '../../src/Utils/url';
 import { getBillingStatus } from '../fakes/billing';
 import { MOCK_URLS } from '../mockProviders/mockUrls';
-
-const EMPTY_READING = {
-  status: BalanceStatus.OK,
-  reason: null,
-  currency: 'USD',
-  total: null,
-  granted: null,
-  toppedUp: null,
-  quotaLimit: null,
-  used: null,
-  remaining: null,
-  isUnlimited: false,
-  limitPeriod: null,
-  windows: [],
-  otherBalances: [],
-  expiresAt: null,
-  format: null,
-};
-
-const DEFAULT_SETTINGS = {
-  hideIps: false,
-  homeCurrency: null,
-  lastRatesJson: null,
-  ratesFetchedAt: null,
-  appearance: 'system',
-  language: 'system',
-  reminderLeadDays: null,
-  refreshOnOpen: true,
-};
 
 let idCount = 0;
 
@@ -110,16 +86,15 @@ export function buildService({
     },
     credential: {
       cardId,
+      ...DEFAULT_CREDENTIAL,
       baseUrl,
       hasKey: Boolean(apiKey),
-      allowsInsecureHttp: false,
       ...credential,
     },
     checkConfig: {
       cardId,
+      ...DEFAULT_CHECK_CONFIG,
       endpointUrl: endpointUrl ?? '',
-      method: 'HEAD',
-      timeoutMs: DEFAULT_CHECK_TIMEOUT_MS,
       ...checkConfig,
     },
     snapshot: snapshot && {
@@ -128,8 +103,7 @@ export function buildService({
       fetchedAt: now,
       failedAt: null,
       rawNote: null,
-      ...EMPTY_READING,
-      ...snapshot,
+      ...createReading({ currency: 'USD', ...snapshot }),
     },
     spendRecord: spendRecord && { ...spendRecord, cardId },
     results: results.map(result => buildResult(cardId, endpointUrl, result)),

@@ -1,5 +1,5 @@
 import { isPast } from 'date-fns/isPast';
-import { BalanceStatus, FailureReason } from '../Constants/enums';
+import { FailureReason } from '../Constants/enums';
 import { parseApiKey } from '../Utils/apiKey';
 import {
   getBalanceUrl,
@@ -8,43 +8,18 @@ import {
   supportsBalance,
 } from '../Utils/baseUrl';
 import { detectAndRead } from './balanceDetection';
-import { BalanceError } from './balanceError';
-import { createTokenRouteLimiter } from './balanceFormats/newApiToken';
+import { createFailedReading, createReading } from './balanceReading';
 import { openSession } from './balanceSession';
 
-function createReading(fields) {
-  return {
-    status: BalanceStatus.OK,
-    reason: null,
-    currency: null,
-    total: null,
-    granted: null,
-    toppedUp: null,
-    quotaLimit: null,
-    used: null,
-    remaining: null,
-    isUnlimited: false,
-    limitPeriod: null,
-    windows: [],
-    otherBalances: [],
-    expiresAt: null,
-    format: null,
-    tokenRouteRequestedAt: null,
-    ...fields,
-  };
-}
-
-function getOutcomeFields({ fields, error }) {
+function convertToReading({ fields, error, format = null }) {
   if (error) {
-    return { status: error.status, reason: error.reason };
+    return createFailedReading(error.reason, format);
   }
   // Several servers still answer 200 for an expired key.
   if (fields.expiresAt && isPast(fields.expiresAt)) {
-    return getOutcomeFields({
-      error: new BalanceError(FailureReason.KEY_EXPIRED),
-    });
+    return createFailedReading(FailureReason.KEY_EXPIRED, format);
   }
-  return fields;
+  return createReading({ ...fields, format });
 }
 
 /** Returns the reason that no request may be sent, or null. */
@@ -68,34 +43,30 @@ function getRefusalReason({ providerKind, allowsInsecureHttp }, url, keyError) {
  * request is {providerKind, baseUrl, apiKey} and, optionally:
  * - allowsInsecureHttp: permits http:// on a public host
  * - format: the format of the card's previous reading, which skips detection
- * - tokenRouteRequestedAt: the latest such time of any reading from this host
  *
- * The reason INTERVAL_SKIPPED marks a partial reading, whose status can be OK.
+ * acquireTokenRoute() returns whether new-api's rate-limited token route may be
+ * requested now. After false, the reading is partial: its reason is
+ * INTERVAL_SKIPPED, and its status is OK unless the billing routes gave 401.
  */
-export async function fetchBalance(request, { fetch, signal }) {
+export async function fetchBalance(
+  request,
+  { fetch, signal, acquireTokenRoute = () => true },
+) {
   const url = getBalanceUrl(request);
   const { apiKey, error: keyError } = parseApiKey(request.apiKey);
   const refusalReason = getRefusalReason(request, url, keyError);
   if (refusalReason) {
-    const error = new BalanceError(refusalReason);
-    return createReading(getOutcomeFields({ error }));
+    return createFailedReading(refusalReason);
   }
 
-  const tokenRouteLimiter = createTokenRouteLimiter(
-    request.tokenRouteRequestedAt,
-  );
   const session = openSession({ fetch, signal, apiKey });
   try {
     const result = await detectAndRead({
       clients: getCandidateRoots(url).map(session.createClient),
       rememberedFormat: request.format,
-      context: { hostname: url.hostname, tokenRouteLimiter },
+      context: { hostname: url.hostname, acquireTokenRoute },
     });
-    return createReading({
-      ...getOutcomeFields(result),
-      format: result.format ?? null,
-      tokenRouteRequestedAt: tokenRouteLimiter.getRequestedAt(),
-    });
+    return convertToReading(result);
   } finally {
     session.close();
   }

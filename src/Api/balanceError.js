@@ -9,13 +9,17 @@ const STATUS_BY_REASON = {
   [FailureReason.INSECURE_URL]: BalanceStatus.UNSUPPORTED,
 };
 
+export function getFailureStatus(reason) {
+  return STATUS_BY_REASON[reason] ?? BalanceStatus.NETWORK_ERROR;
+}
+
 /** A provider or network failure. It never carries response text. */
 export class BalanceError extends Error {
   constructor(reason, httpStatus = null) {
     super(`Balance request failed: reason=${reason}, httpStatus=${httpStatus}`);
     this.name = 'BalanceError';
     this.reason = reason;
-    this.status = STATUS_BY_REASON[reason] ?? BalanceStatus.NETWORK_ERROR;
+    this.status = getFailureStatus(reason);
     this.httpStatus = httpStatus;
   }
 }

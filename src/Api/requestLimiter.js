@@ -5,48 +5,39 @@ import pLimit from 'p-limit';
 const MAX_REQUESTS_PER_HOST = 4;
 const MAX_REQUESTS = 48;
 
-/** Returns limitHost(host, task), which runs `concurrency` tasks per host. */
-export function createHostLimiter(concurrency) {
+/** Returns limitRequest(host, task), shared by checks and balance requests. */
+export function createRequestLimiter() {
   const limitsByHost = new Map();
+  const limitTotal = pLimit(MAX_REQUESTS);
 
-  return function limitHost(host, task) {
+  return function limitRequest(host, task) {
     if (!limitsByHost.has(host)) {
-      limitsByHost.set(host, pLimit(concurrency));
+      limitsByHost.set(host, pLimit(MAX_REQUESTS_PER_HOST));
     }
-    return limitsByHost.get(host)(task);
+    // The host slot comes first, so a stalled host holds at most
+    // MAX_REQUESTS_PER_HOST of the shared slots.
+    return limitsByHost.get(host)(() => limitTotal(task));
   };
 }
 
-/** Returns limitRequest(host, task), shared by checks and balance requests. */
-export function createRequestLimiter() {
-  const limitHost = createHostLimiter(MAX_REQUESTS_PER_HOST);
-  const limitTotal = pLimit(MAX_REQUESTS);
-
-  // The host slot comes first, so a stalled host holds at most
-  // MAX_REQUESTS_PER_HOST of the shared slots.
-  return (host, task) => limitHost(host, () => limitTotal(task));
-}
-
 /**
- * Wraps `fetch` for a task that holds one slot of `host` and may send requests
- * in parallel. Each request takes that slot or a further one, whichever is free
- * first; waiting only for further slots could deadlock.
+ * Wraps `fetch` for a refresh, which holds one slot of `host` throughout so that
+ * its timeout is not spent behind other cards. A parallel request uses that slot
+ * or a further one, whichever is free first.
  */
 export function createLimitedFetch(fetch, host, limitRequest) {
   const limitHeldSlot = pLimit(1);
 
-  return (url, options) =>
-    new Promise(resolve => {
-      let isSent = false;
-      async function sendOnce() {
-        if (!isSent) {
-          isSent = true;
-          const response = fetch(url, options);
-          resolve(response);
-          await Promise.allSettled([response]);
-        }
+  return async function limitedFetch(url, options) {
+    let response = null;
+    // The first slot is held until the response; the second is released at once.
+    async function sendOnce() {
+      if (!response) {
+        response = fetch(url, options);
+        await response;
       }
-      limitHeldSlot(sendOnce);
-      limitRequest(host, sendOnce);
-    });
+    }
+    await Promise.race([limitHeldSlot(sendOnce), limitRequest(host, sendOnce)]);
+    return response;
+  };
 }

@@ -8,6 +8,7 @@ import {
 } from '../Redux/slices/appStatusSlice';
 import { refreshEntitlement } from '../Redux/thunks/entitlementThunks';
 import {
+  abortRequests,
   cleanUpStorage,
   enterBackground,
   enterForeground,
@@ -15,14 +16,17 @@ import {
 import { refreshStaleCards } from '../Redux/thunks/refreshThunks';
 
 function watchNetwork(dispatch, networkStatus) {
-  let isFirstReport = true;
+  // The launch refresh waits for the first report.
+  let wasOnline = null;
   return networkStatus.subscribe(isOnline => {
     dispatch(networkStatusChanged(isOnline));
-    // The launch refresh waits until it knows whether the device is online.
-    if (isFirstReport) {
-      isFirstReport = false;
-      dispatch(refreshStaleCards());
+    if (!isOnline) {
+      // A stalled request would outlast the outage and absorb the next refresh.
+      dispatch(abortRequests());
+    } else if (!wasOnline && AppState.currentState !== 'background') {
+      dispatch(refreshStaleCards({ isReconnected: wasOnline === false }));
     }
+    wasOnline = isOnline;
   });
 }
 

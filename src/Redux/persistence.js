@@ -45,10 +45,9 @@ export function createPersistence(store, database) {
     });
   }
 
-  reportCorruptData();
-
   return {
     flushWrites,
+    reportCorruptData,
 
     /**
      * Stores the result of `action` and only then dispatches it, so a failed

@@ -1,6 +1,9 @@
 import { getKeyOrigin } from '../Utils/baseUrl';
 import { selectCard, selectCredential } from './selectors';
 
+// Matches no URL, so an entry with this origin is never sent.
+const UNCONFIRMED_ORIGIN = 'unconfirmed';
+
 /** The origin that the card's saved key belongs to; null without a key. */
 export function selectKeyOrigin(state, cardId) {
   const credential = selectCredential(state, cardId);
@@ -25,6 +28,13 @@ export async function readApiKey(keychain, cardId, origin) {
   }
 }
 
+function writeApiKey(keychain, cardId, entry) {
+  return keychain.setApiKey(cardId, entry).then(
+    () => ({}),
+    () => ({ error: 'keychain' }),
+  );
+}
+
 /**
  * Writes `entry`, then runs `commit`. The keychain and storage share no
  * transaction, so the previous entry is put back when either write fails.
@@ -37,9 +47,12 @@ export async function commitWithApiKey(keychain, cardId, entry, commit) {
     return { error: 'keychain' };
   }
 
-  const outcome = await keychain
-    .setApiKey(cardId, entry)
-    .then(commit, () => ({ error: 'keychain' }));
+  // If the app stopped before `commit`, the old records would accept a new key
+  // of the same origin and count the other account's balance as spend.
+  const needsConfirmation = previousEntry?.origin === entry.origin;
+  const origin = needsConfirmation ? UNCONFIRMED_ORIGIN : entry.origin;
+  const written = await writeApiKey(keychain, cardId, { ...entry, origin });
+  const outcome = written.error ? written : await commit();
   if (outcome.error) {
     // iOS replaces an entry by deleting it first, so a failed write needs this too.
     await Promise.allSettled([
@@ -47,6 +60,7 @@ export async function commitWithApiKey(keychain, cardId, entry, commit) {
         ? keychain.setApiKey(cardId, previousEntry)
         : keychain.removeApiKey(cardId),
     ]);
+    return outcome;
   }
-  return outcome;
+  return needsConfirmation ? writeApiKey(keychain, cardId, entry) : outcome;
 }

@@ -27,6 +27,8 @@ export const selectSnapshot = (state, cardId) =>
 export const selectSpendRecord = (state, cardId) =>
   selectSpendRecordsByCardId(state)[cardId];
 
+export const selectTokenRouteRecords = state => state.records.tokenRouteRecords;
+
 export const selectRecentResults = (state, cardId) =>
   state.recentResults[cardId] ?? NO_RESULTS;
 

@@ -1,35 +1,15 @@
 import { v4 as createUuid } from 'uuid';
+import { createFailedReading } from '../Api/balanceReading';
 import { BalanceStatus, FailureReason } from '../Constants/enums';
 import { balanceSnapshotSchema, pickFields } from '../Storage/recordSchemas';
+import { getAvailableAmount } from '../Utils/balanceSummary';
 
 /** Failures that occur before any request is sent. */
 const LOCAL_REASONS = [FailureReason.OFFLINE, FailureReason.KEYCHAIN_LOCKED];
 
-/** The reading of a refresh that sent no request. */
-export function createFailedReading(status, reason) {
-  return {
-    status,
-    reason,
-    currency: null,
-    total: null,
-    granted: null,
-    toppedUp: null,
-    quotaLimit: null,
-    used: null,
-    remaining: null,
-    isUnlimited: false,
-    limitPeriod: null,
-    windows: [],
-    otherBalances: [],
-    expiresAt: null,
-    format: null,
-    tokenRouteRequestedAt: null,
-  };
-}
-
-/** The time of the last complete attempt to read the balance, or null. */
+/** The time of the last request for the balance, or null. */
 export function getLastAttemptTime(snapshot) {
-  if (!snapshot || snapshot.reason === FailureReason.INTERVAL_SKIPPED) {
+  if (!snapshot) {
     return null;
   }
   return LOCAL_REASONS.includes(snapshot.reason)
@@ -50,17 +30,25 @@ function createSnapshot(cardId, reading) {
   });
 }
 
-/** A reading without the token route is partial, so existing amounts stay. */
-function applySkippedReading(previous, reading) {
-  const hasRecovered =
-    previous.status === BalanceStatus.NETWORK_ERROR &&
-    reading.status === BalanceStatus.OK;
-  if (!hasRecovered) {
-    return previous;
+/**
+ * Turns a reading that skipped the token route into the billing routes' own
+ * result, no limit or a rejected key. It stays partial when `previous`, which
+ * may be undefined, has an amount that only the token route can update.
+ */
+export function resolveSkippedReading(previous, reading) {
+  if (reading.reason !== FailureReason.INTERVAL_SKIPPED) {
+    return reading;
   }
-  return previous.fetchedAt === null
-    ? createSnapshot(previous.cardId, reading)
-    : { ...previous, status: BalanceStatus.OK, reason: null, failedAt: null };
+  const isOk = reading.status === BalanceStatus.OK;
+  if (!isOk && previous?.status === BalanceStatus.AUTH_ERROR) {
+    return createFailedReading(previous.reason, reading.format);
+  }
+  if (getAvailableAmount(previous) !== null) {
+    return reading;
+  }
+  return isOk
+    ? { ...reading, reason: null }
+    : createFailedReading(FailureReason.KEY_REJECTED, reading.format);
 }
 
 function applyFailedReading(previous, { status, reason, format }) {
@@ -80,10 +68,20 @@ function applyFailedReading(previous, { status, reason, format }) {
   };
 }
 
+/** Keeps the amounts and their time, and replaces an outdated failure. */
+function applyPartialReading(previous, reading) {
+  if (previous.status === BalanceStatus.OK) {
+    return previous;
+  }
+  return reading.status === BalanceStatus.OK
+    ? { ...previous, status: BalanceStatus.OK, reason: null, failedAt: null }
+    : applyFailedReading(previous, reading);
+}
+
 /** Returns the card's snapshot after `reading`; `previous` may be undefined. */
 export function applyReading(cardId, previous, reading) {
   if (previous && reading.reason === FailureReason.INTERVAL_SKIPPED) {
-    return applySkippedReading(previous, reading);
+    return applyPartialReading(previous, reading);
   }
   if (previous && reading.status !== BalanceStatus.OK) {
     return applyFailedReading(previous, reading);

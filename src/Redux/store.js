@@ -7,11 +7,31 @@ import { createPersistence } from './persistence';
 import { appStatusReducer } from './slices/appStatusSlice';
 import { recentResultsReducer } from './slices/recentResultsSlice';
 import { recordsReducer } from './slices/recordsSlice';
-import { createTokenRouteGuard } from './tokenRouteGuard';
 
 function createStore(dependencies, { records, recentResults, database }) {
+  // The store's middleware needs these before the store exists.
+  const dispatch = action => store.dispatch(action);
+  const getState = () => store.getState();
+  const persistence = createPersistence({ dispatch, getState }, database);
+
   const listener = createListenerMiddleware();
-  const extraArgument = { ...dependencies };
+  listener.startListening({
+    predicate: (_action, state, previousState) =>
+      state.records !== previousState.records,
+    effect: persistence.flushWrites,
+  });
+
+  const extraArgument = {
+    ...dependencies,
+    persistence,
+    // User changes run one at a time, each from validation to its last write.
+    enqueueChange: pLimit(1),
+    limitRequest: createRequestLimiter(),
+    refreshTasks: createCardTasks('refresh', dispatch),
+    checkTasks: createCardTasks('check', dispatch),
+    entitlementSequence: { issued: 0, applied: 0 },
+  };
+
   const store = configureStore({
     reducer: {
       records: recordsReducer,
@@ -27,25 +47,7 @@ function createStore(dependencies, { records, recentResults, database }) {
         serializableCheck: false,
       }).prepend(listener.middleware),
   });
-
-  const persistence = createPersistence(store, database);
-  listener.startListening({
-    predicate: (_action, state, previousState) =>
-      state.records !== previousState.records,
-    effect: persistence.flushWrites,
-  });
-
-  // Thunks receive these beside the dependencies.
-  Object.assign(extraArgument, {
-    persistence,
-    // User changes run one at a time, each from validation to its last write.
-    enqueueChange: pLimit(1),
-    limitRequest: createRequestLimiter(),
-    guardTokenRoute: createTokenRouteGuard(),
-    refreshTasks: createCardTasks('refresh', store.dispatch),
-    checkTasks: createCardTasks('check', store.dispatch),
-    entitlementSequence: { issued: 0, applied: 0 },
-  });
+  persistence.reportCorruptData();
   return store;
 }
 

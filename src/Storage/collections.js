@@ -15,6 +15,7 @@ import {
   planSchema,
   settingsSchema,
   spendRecordSchema,
+  tokenRouteRecordSchema,
 } from './recordSchemas';
 
 /** Arrays in storage; in memory, objects keyed by card id, like `cards`. */
@@ -24,6 +25,7 @@ const CARD_CHILD_SCHEMAS = {
   checkConfigs: checkConfigSchema,
   balanceSnapshots: balanceSnapshotSchema,
   spendRecords: spendRecordSchema,
+  tokenRouteRecords: tokenRouteRecordSchema,
 };
 
 const SINGLE_ROWS = {

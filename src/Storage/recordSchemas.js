@@ -142,6 +142,13 @@ export const spendRecordSchema = object({
     .test('intervals', intervals => intervals?.every(isSpendInterval)),
 });
 
+export const tokenRouteRecordSchema = object({
+  cardId: id,
+  host: text,
+  requestedAt: timestamp.nullable(),
+  queuedAt: timestamp.nullable(),
+});
+
 export const settingsSchema = object({
   hideIps: flag,
   homeCurrency: currencyCode.nullable(),

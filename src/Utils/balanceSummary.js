@@ -9,7 +9,7 @@ export function getAvailableAmount(snapshot) {
   return amounts.length > 0 ? Math.min(...amounts) : null;
 }
 
-function getRemainingFraction({ remaining, quotaLimit }) {
+export function getRemainingFraction({ remaining, quotaLimit }) {
   if (!Number.isFinite(remaining) || !Number.isFinite(quotaLimit)) {
     return null;
   }

@@ -1,4 +1,5 @@
 import { CURRENCIES } from '../Constants/currencies';
+import { cleanPastedText } from './pastedText';
 
 const MAX_INPUT_LENGTH = 64;
 
@@ -10,8 +11,6 @@ const CURRENCY = `(?:${CURRENCY_SIGN}|${CURRENCY_CODE}|${CURRENCY_WORD})`;
 const CURRENCY_PREFIX = new RegExp(`^(?:${CURRENCY} ?){1,2}`, 'i');
 const CURRENCY_SUFFIX = new RegExp(`(?: ?${CURRENCY}){1,2}$`, 'i');
 
-const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
-
 const UNGROUPED_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 // One repeated group separator, then a different decimal separator.
 const GROUPED_NUMBER =
@@ -19,9 +18,8 @@ const GROUPED_NUMBER =
 const SINGLE_COMMA_GROUP = /^[1-9]\d{0,2},\d{3}$/;
 
 function normalizeInput(text) {
-  return text
+  return cleanPastedText(text)
     .normalize('NFKC')
-    .replace(INVISIBLE_CHARACTERS, '')
     .replace(/\s+/g, ' ')
     .replace(/。/g, '.')
     .replace(/’/g, "'")

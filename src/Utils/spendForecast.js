@@ -1,11 +1,10 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { getAvailableAmount } from './balanceSummary';
 
-const HOUR_MS = 60 * 60 * 1000;
-const DAY_MS = 24 * HOUR_MS;
-const RETENTION_MS = 14 * DAY_MS;
-const MIN_OBSERVED_MS = DAY_MS;
+const RETENTION_MS = 14 * millisecondsInDay;
+const MIN_OBSERVED_MS = millisecondsInDay;
 // Shorter intervals are merged, which bounds a record to about 60 intervals.
-const MIN_INTERVAL_MS = 6 * HOUR_MS;
+const MIN_INTERVAL_MS = 6 * millisecondsInHour;
 
 /** Extracts the fields of `snapshot` that spend is measured against. */
 function createBaseline(snapshot) {
@@ -86,11 +85,12 @@ function appendInterval(intervals, interval) {
 export function recordSpend(record, snapshot) {
   const { cardId, fetchedAt } = snapshot;
   const previous = record?.baseline;
-  if (previous?.fetchedAt === fetchedAt) {
+  const baseline = createBaseline(snapshot);
+  // One reading lacks an amount when a provider's balance route fails briefly.
+  if (previous && (!baseline || previous.fetchedAt === fetchedAt)) {
     return record;
   }
-  const baseline = createBaseline(snapshot);
-  if (!previous || !baseline || previous.currency !== baseline.currency) {
+  if (!previous || previous.currency !== baseline.currency) {
     return { cardId, baseline, intervals: [] };
   }
 
@@ -162,7 +162,7 @@ export function getForecast(record, snapshot, now) {
     return null;
   }
   return {
-    dailySpend: (spend / observedMs) * DAY_MS,
-    remainingDays: Math.floor(remainingMs / DAY_MS),
+    dailySpend: (spend / observedMs) * millisecondsInDay,
+    remainingDays: Math.floor(remainingMs / millisecondsInDay),
   };
 }

@@ -6,6 +6,8 @@ import {
   selectEntitlement,
   selectIsChecking,
   selectIsOnline,
+  selectLatestResult,
+  selectSnapshot,
   selectToday,
 } from '../../src/Redux/selectors';
 import { changeAppState, reopenApp, resetAppState } from '../support/appState';
@@ -87,6 +89,63 @@ test('launch refreshes nothing when the device then reports offline', async () =
 
   expect(app.select(selectIsOnline)).toBe(false);
   expect(app.fetch).not.toHaveBeenCalled();
+});
+
+describe('when the network returns', () => {
+  async function reconnect({ networkStatus }) {
+    for (const isOnline of [false, true]) {
+      networkStatus.setOnline(isOnline);
+      await flushPromises();
+    }
+  }
+
+  test.each([
+    ['started offline', ({ networkStatus }) => networkStatus.setOnline(false)],
+    [
+      'failed',
+      ({ fetch, checkConnection }) => {
+        fetch.mockRejectedValueOnce(new TypeError('Network request failed'));
+        checkConnection.mockResolvedValueOnce({
+          outcome: 'unreachable',
+          durationMs: null,
+          httpStatus: null,
+        });
+      },
+    ],
+    [
+      'stalled',
+      ({ fetch, checkConnection }) => {
+        fetch.mockImplementationOnce(createBlockedMock());
+        checkConnection.mockImplementationOnce(createBlockedMock());
+      },
+    ],
+  ])('a launch refresh that %s is repeated', async (_, prepareDependencies) => {
+    const app = await renderAppStore({}, prepareDependencies);
+
+    await reconnect(app);
+
+    expect(app.select(selectSnapshot, 'a').status).toBe('ok');
+    expect(app.select(selectLatestResult, 'a').outcome).toBe('ok');
+  });
+
+  test('a launch refresh that succeeded is not repeated', async () => {
+    const app = await renderAppStore();
+
+    await reconnect(app);
+
+    expect(app.fetch).toHaveBeenCalledTimes(1);
+  });
+
+  test('nothing is sent in the background', async () => {
+    const app = await renderAppStore({}, ({ networkStatus }) =>
+      networkStatus.setOnline(false),
+    );
+    await changeAppState('background');
+
+    await reconnect(app);
+
+    expect(app.fetch).not.toHaveBeenCalled();
+  });
 });
 
 test('launch refreshes the entitlement', async () => {

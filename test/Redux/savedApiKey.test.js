@@ -89,6 +89,36 @@ test('a keychain write that deletes and then fails keeps the old key', async () 
   expect(app.getState()).toBe(stateBefore);
 });
 
+describe('when the second keychain write of a Save fails', () => {
+  async function launchWithFailingWrite() {
+    const app = await launchWithKey();
+    const { setApiKey } = app.keychain;
+    app.keychain.setApiKey = jest
+      .fn()
+      .mockImplementationOnce(setApiKey)
+      .mockRejectedValue(new Error('SecItemAdd failed'));
+    return app;
+  }
+
+  test('Save reports it', async () => {
+    const app = await launchWithFailingWrite();
+
+    expect(await app.dispatch(editRelay({ apiKey: 'new-key' }))).toEqual({
+      error: 'keychain',
+    });
+  });
+
+  test('the key of a failed Save is never sent', async () => {
+    const app = await launchWithFailingWrite();
+    app.storage.failOn('setMany');
+
+    await app.dispatch(editRelay({ apiKey: 'new-key' }));
+    await app.dispatch(refreshBalance('a'));
+
+    expect(app.fetch).not.toHaveBeenCalled();
+  });
+});
+
 test('a refresh during a Save that fails neither uses nor loses a key', async () => {
   const app = await launchWithKey();
   app.storage.setMany = createBlockedMock(() => Promise.reject(new Error()));

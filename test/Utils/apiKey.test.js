@@ -5,6 +5,9 @@ test.each([
   'Bearer inert-key',
   'Authorization: bearer  inert-key',
   '"inert-key"',
+  '"inert-key",',
+  'OPENAI_API_KEY=inert-key',
+  'export ANTHROPIC_AUTH_TOKEN="inert-key"',
   '\u200Binert-key',
 ])('parses %j', text => {
   expect(parseApiKey(text)).toEqual({ apiKey: 'inert-key' });
@@ -18,6 +21,10 @@ test.each([
   ['inert-••••', 'characters'],
 ])('rejects %j with the code %s', (text, error) => {
   expect(parseApiKey(text)).toEqual({ error });
+});
+
+test('keeps the padding of a Base64 key', () => {
+  expect(parseApiKey('SU5FUlQ=')).toEqual({ apiKey: 'SU5FUlQ=' });
 });
 
 test('accepts at most 4,096 characters', () => {

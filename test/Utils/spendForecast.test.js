@@ -101,6 +101,16 @@ test.each([
   expect(replayReadings(readings).forecast).toBeNull();
 });
 
+test('keeps the observed spend through a reading without an amount', () => {
+  const { forecast } = replayReadings([
+    [0, { total: 90 }],
+    [24, { total: 80 }],
+    [30, { isUnlimited: true }],
+    [48, { total: 70 }],
+  ]);
+  expect(forecast.dailySpend).toBeCloseTo(10);
+});
+
 test('gives no forecast without a record or a snapshot', () => {
   expect(getForecast(undefined, createSnapshot({ total: 5 }), 0)).toBeNull();
   expect(getForecast(undefined, undefined, 0)).toBeNull();

@@ -24,12 +24,13 @@ const services = [
 ];
 const editRelay = changes =>
   saveCard(createDraft({ ...relay, name: 'Edited', ...changes }));
+const replaceKey = editRelay({ apiKey: 'new-key' });
 const moveRelay = editRelay({ baseUrl: MOCK_URLS.sub2api, apiKey: 'new-key' });
 
 const CHANGES = [
   ['create', saveCard(createDraft({ plan: {}, apiKey: 'new-key' }))],
   ['add a key', saveCard(createDraft({ id: 'b', apiKey: 'new-key' }))],
-  ['replace the key', editRelay({ apiKey: 'new-key' })],
+  ['replace the key', replaceKey],
   ['remove the key', editRelay({ apiKey: null })],
   ['change the origin', editRelay({ baseUrl: MOCK_URLS.sub2api })],
   ['change the origin and key', moveRelay],
@@ -102,11 +103,18 @@ describe.each(CHANGES)('stopping at each write of "%s"', (_, change) => {
   });
 });
 
-test('a card stopped between its key and its new origin asks for its key', async () => {
-  const app = await runUntilStopped(moveRelay, 1);
+test.each([
+  ['a new origin', 1, moveRelay],
+  ['the same origin', 1, replaceKey],
+  ['the same origin', 2, replaceKey],
+])(
+  'a key for %s, stopped after write %i, is asked for again',
+  async (_, writeCount, change) => {
+    const app = await runUntilStopped(change, writeCount);
 
-  await app.dispatch(refreshBalance('a'));
+    await app.dispatch(refreshBalance('a'));
 
-  expect(app.fetch).not.toHaveBeenCalled();
-  expect(app.select(selectCredential, 'a').hasKey).toBe(false);
-});
+    expect(app.fetch).not.toHaveBeenCalled();
+    expect(app.select(selectCredential, 'a').hasKey).toBe(false);
+  },
+);

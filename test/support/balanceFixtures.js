@@ -65,7 +65,7 @@ export function createLiteLlmRoutes(info = { spend: 2, max_budget: 10 }) {
 /** Calls fetchBalance for a relay card; resolves to {reading, requests, paths}. */
 export async function readRelay(
   routes,
-  { defaultRoute, signal, ...request } = {},
+  { defaultRoute, signal, acquireTokenRoute, ...request } = {},
 ) {
   const fetch = createFakeFetch(routes, defaultRoute);
   const reading = await fetchBalance(
@@ -75,7 +75,7 @@ export async function readRelay(
       apiKey: API_KEY,
       ...request,
     },
-    { fetch, signal },
+    { fetch, signal, acquireTokenRoute },
   );
   const { requests } = fetch;
   return { reading, requests, paths: requests.map(({ pathname }) => pathname) };

@@ -6,26 +6,6 @@ import { divideAmount, parseEpochSeconds } from './shared/values';
 
 // Without the trailing slash the server redirects.
 const TOKEN_PATH = '/api/usage/token/';
-// The route allows 20 requests in 20 minutes, shared with the console login.
-const TOKEN_ROUTE_INTERVAL_MS = 5 * 60 * 1000;
-
-/** lastRequestedAt is the ISO time of the host's last token request, if any. */
-export function createTokenRouteLimiter(lastRequestedAt) {
-  let requestedAt = null;
-  return {
-    getRequestedAt: () => requestedAt,
-    tryAcquire() {
-      // The absolute value keeps a clock that moved backwards from blocking the
-      // route until it catches up.
-      const elapsedMs = Math.abs(Date.now() - Date.parse(lastRequestedAt));
-      if (elapsedMs < TOKEN_ROUTE_INTERVAL_MS) {
-        return false;
-      }
-      requestedAt = new Date().toISOString();
-      return true;
-    },
-  };
-}
 
 /** Resolves to fields of a reading, or null when the route fails. */
 async function readToken(client, { quotaPerUnit }) {

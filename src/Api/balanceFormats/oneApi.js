@@ -60,7 +60,7 @@ async function readWithTokenRoute(client, unit, billing) {
 /** one-api and its forks: new-api, one-hub, done-hub and Veloera. */
 export const oneApi = {
   id: 'one-api',
-  async read(client, { tokenRouteLimiter }) {
+  async read(client, { acquireTokenRoute }) {
     // The operator can change the unit, so every refresh reads the settings.
     const [{ settings, error: settingsError }, billing] = await Promise.all([
       readSettings(client),
@@ -78,12 +78,12 @@ export const oneApi = {
     const needsTokenRoute =
       isNewApi &&
       (billing.value?.isUnlimited || billing.error?.httpStatus === 401);
-    if (needsTokenRoute && tokenRouteLimiter.tryAcquire()) {
+    if (needsTokenRoute && acquireTokenRoute()) {
       return readWithTokenRoute(client, unit, billing);
     }
 
     // The result is partial: the key may be exhausted rather than rejected, or
-    // have an account balance. The reason tells the caller to keep its snapshot.
+    // have an account balance.
     const reason = needsTokenRoute ? FailureReason.INTERVAL_SKIPPED : null;
     if (billing.error) {
       throw reason ? new BalanceError(reason) : billing.error;

@@ -48,11 +48,26 @@ const recordsSlice = createSlice({
       state.credentials[cardId].hasKey = false;
       clearBalance(state, cardId);
     },
-    balanceRefreshed(state, { payload: { snapshot, spendRecord } }) {
-      state.balanceSnapshots[snapshot.cardId] = snapshot;
+    balanceRefreshed(state, { payload: { snapshot, spendRecord, isQueued } }) {
+      const { cardId } = snapshot;
+      state.balanceSnapshots[cardId] = snapshot;
       if (spendRecord) {
-        state.spendRecords[snapshot.cardId] = spendRecord;
+        state.spendRecords[cardId] = spendRecord;
       }
+      if (!isQueued && state.tokenRouteRecords[cardId]) {
+        state.tokenRouteRecords[cardId].queuedAt = null;
+      }
+    },
+    tokenRouteRequested(state, { payload: { cardId, host, now } }) {
+      const record = { cardId, host, requestedAt: now, queuedAt: null };
+      state.tokenRouteRecords[cardId] = record;
+    },
+    tokenRouteQueued(state, { payload: { cardId, host, now } }) {
+      if (state.tokenRouteRecords[cardId]?.host !== host) {
+        const record = { cardId, host, requestedAt: null, queuedAt: null };
+        state.tokenRouteRecords[cardId] = record;
+      }
+      state.tokenRouteRecords[cardId].queuedAt ??= now;
     },
     settingsChanged(state, { payload: settings }) {
       state.settings = settings;
@@ -76,5 +91,7 @@ export const {
   cardVisibilityChanged,
   entitlementVerified,
   settingsChanged,
+  tokenRouteQueued,
+  tokenRouteRequested,
 } = recordsSlice.actions;
 export const recordsReducer = recordsSlice.reducer;

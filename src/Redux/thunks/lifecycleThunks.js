@@ -41,11 +41,18 @@ export function enterForeground() {
   };
 }
 
-/** Timers pause in the background, so running requests would report false times. */
-export function enterBackground() {
-  return (_dispatch, _getState, { persistence, refreshTasks, checkTasks }) => {
+/** Aborts every refresh and check, without recording a result. */
+export function abortRequests() {
+  return (_dispatch, _getState, { refreshTasks, checkTasks }) => {
     refreshTasks.abortAllTasks();
     checkTasks.abortAllTasks();
+  };
+}
+
+/** Timers pause in the background, so running requests would report false times. */
+export function enterBackground() {
+  return (dispatch, _getState, { persistence }) => {
+    dispatch(abortRequests());
     return persistence.flushWrites();
   };
 }

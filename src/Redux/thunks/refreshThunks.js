@@ -1,5 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { BalanceStatus } from '../../Constants/enums';
+import {
+  BalanceStatus,
+  CheckOutcome,
+  FailureReason,
+} from '../../Constants/enums';
 import {
   selectCheckConfig,
   selectIsOnline,
@@ -13,6 +17,9 @@ import { refreshBalance } from './balanceThunks';
 import { runCheck } from './checkThunks';
 
 const STALE_AFTER_MS = 15 * millisecondsInMinute;
+
+const CONNECTION_REASONS = [FailureReason.TIMEOUT, FailureReason.UNREACHABLE];
+const CONNECTION_OUTCOMES = [CheckOutcome.TIMEOUT, CheckOutcome.UNREACHABLE];
 
 // A time in the future means that the clock moved backwards.
 function isStale(timestamp) {
@@ -29,14 +36,8 @@ function selectVisibleCardIds(state) {
 function refreshCards(balanceCardIds, checkCardIds) {
   return async (dispatch, getState) => {
     const state = getState();
-    const getAttemptMs = cardId =>
-      Date.parse(getLastAttemptTime(selectSnapshot(state, cardId))) || 0;
-
     await Promise.all([
-      // Oldest first, so cards on one host take turns at new-api's token route.
-      ...[...balanceCardIds]
-        .sort((first, second) => getAttemptMs(first) - getAttemptMs(second))
-        .map(cardId => dispatch(refreshBalance(cardId))),
+      ...balanceCardIds.map(cardId => dispatch(refreshBalance(cardId))),
       ...checkCardIds
         .filter(cardId => selectCheckConfig(state, cardId).endpointUrl !== '')
         .map(cardId => dispatch(runCheck(cardId))),
@@ -52,26 +53,40 @@ export function refreshAllCards() {
   };
 }
 
-/** Refresh when opened. Providers lock out clients that repeat a bad key. */
-export function refreshStaleCards() {
+/**
+ * Refresh when opened. With `isReconnected`, it also repeats recent requests
+ * that reached no server.
+ */
+export function refreshStaleCards({ isReconnected = false } = {}) {
   return async (dispatch, getState) => {
     const state = getState();
     if (!selectSettings(state).refreshOnOpen || !selectIsOnline(state)) {
       return;
     }
+
+    function isBalanceDue(cardId) {
+      const snapshot = selectSnapshot(state, cardId);
+      return (
+        isStale(getLastAttemptTime(snapshot)) ||
+        (isReconnected && CONNECTION_REASONS.includes(snapshot.reason))
+      );
+    }
+
+    function isCheckDue(cardId) {
+      const result = selectLatestResult(state, cardId);
+      return (
+        isStale(result?.startedAt) ||
+        (isReconnected && CONNECTION_OUTCOMES.includes(result.outcome))
+      );
+    }
+
+    // Providers lock out clients that repeat a rejected key.
     const cardIds = selectVisibleCardIds(state).filter(
       cardId =>
         selectSnapshot(state, cardId)?.status !== BalanceStatus.AUTH_ERROR,
     );
     await dispatch(
-      refreshCards(
-        cardIds.filter(cardId =>
-          isStale(getLastAttemptTime(selectSnapshot(state, cardId))),
-        ),
-        cardIds.filter(cardId =>
-          isStale(selectLatestResult(state, cardId)?.startedAt),
-        ),
-      ),
+      refreshCards(cardIds.filter(isBalanceDue), cardIds.filter(isCheckDue)),
     );
   };
 }
