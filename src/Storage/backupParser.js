@@ -44,7 +44,7 @@ function findBackupError(backup) {
   if (backup?.format !== BACKUP_FORMAT) {
     return { code: 'not_backup' };
   }
-  if (backup.version > BACKUP_VERSION) {
+  if (Number.isInteger(backup.version) && backup.version > BACKUP_VERSION) {
     return { code: 'newer_version' };
   }
   if (backup.version !== BACKUP_VERSION) {

@@ -38,6 +38,7 @@ test('reports a newer version before reading its contents', () => {
 
 test.each([
   ['version', { version: undefined }],
+  ['version', { version: '2' }],
   ['cards', { cards: {} }],
   ['settings', { settings: undefined }],
   ['settings', { settings: [] }],
