@@ -5,7 +5,7 @@ const OUTCOME_TONES = {
   restored: 'success',
   purchased: 'primary',
   pending: 'primary',
-  nothing_to_restore: 'neutral',
+  nothing_to_restore: 'primary',
   purchase_failed: 'error',
   restore_failed: 'error',
   manage_failed: 'error',

@@ -32,10 +32,8 @@ function RatesForm({ header }) {
 
   usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
     const isConfirmed = await requestConfirmation({
-      title: t('rates.discard.title'),
-      message: t('rates.discard.message'),
-      confirmLabel: t('rates.discard.confirm'),
-      cancelLabel: t('rates.discard.cancel'),
+      ...t('editor.dialogs.discard', { returnObjects: true }),
+      icon: 'edit-off',
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -6,7 +6,7 @@ export default {
     sections: {
       storage: {
         title: 'What is stored',
-        body: "Your cards, plans, balances, settings and the last {{retentionDays}} days of connection checks are stored on this phone. Deleting a card deletes its key, balance and checks. Your phone's own backup may include this data, apart from API keys.",
+        body: "Your cards, plans, balances, settings and the last {{retentionDays}} days of connection checks are stored on this phone. Deleting a card deletes its key, balance and checks. An iPhone's own backup may include this data, apart from API keys.",
       },
       keys: {
         title: 'API keys',
@@ -56,6 +56,6 @@ export default {
   licenses: {
     title: 'Open-source licences',
     introduction:
-      'Meterdeck is built with the work below. Tap a licence to read it with its copyright notices.',
+      'Meterdeck is built with the work below. Tap a name to read its licence.',
   },
 };

@@ -6,7 +6,7 @@ export default {
   },
   introduction:
     "Enter what each currency is worth in {{homeCurrency}}. Meterdeck doesn't download rates.",
-  savedAt: 'Rates from {{date}}. Saving dates them today.',
+  savedAt: 'Rates from {{date}}. Save to mark them as current.',
   fieldLabel: '1 {{currency}} in {{homeCurrency}}',
   example: 'Your {{amount}} a month ≈ {{convertedAmount}}',
   missingRate: 'Needed to convert your {{amount}} a month',
@@ -17,7 +17,7 @@ export default {
     too_large: "A rate can't be above 99,999,999.",
     zero: 'A rate must be more than zero.',
     ambiguous:
-      'That comma could mean thousands or decimals. Write 1,350 as 1350 or as 1,3500.',
+      'That comma could mean thousands or decimals. Remove it (1350) or add a final zero (1,3500).',
   },
   noHomeCurrency: {
     title: 'Choose a home currency',
@@ -29,11 +29,5 @@ export default {
     title: 'Nothing to convert',
     message:
       'When a plan is priced in a currency other than {{homeCurrency}}, enter its rate here.',
-  },
-  discard: {
-    title: 'Discard your changes?',
-    message: "The rates that you typed haven't been saved.",
-    confirm: 'Discard',
-    cancel: 'Keep editing',
   },
 };

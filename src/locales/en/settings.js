@@ -43,5 +43,5 @@ export default {
   about: 'About',
   version: 'Version',
   disclaimer:
-    'Meterdeck is independent of the AI providers it lists. Your cards and keys are stored only on this phone, and the developer collects no data.',
+    'Meterdeck is independent of the AI providers it lists. Your cards and keys stay on this phone, and the developer collects no data.',
 };

@@ -6,7 +6,7 @@ export default {
     sections: {
       storage: {
         title: '保存哪些内容',
-        body: '你的卡片、套餐、余额、设置和最近 {{retentionDays}} 天的连接检测结果保存在这部手机上。删除卡片会同时删除它的密钥、余额和检测结果。手机系统自带的备份可能包含这些数据，但不含 API 密钥。',
+        body: '你的卡片、套餐、余额、设置和最近 {{retentionDays}} 天的连接检测结果保存在这部手机上。删除卡片会同时删除它的密钥、余额和检测结果。iPhone 的系统备份可能包含这些数据，但不含 API 密钥。',
       },
       keys: {
         title: 'API 密钥',
@@ -54,6 +54,6 @@ export default {
   },
   licenses: {
     title: '开源许可',
-    introduction: 'Meterdeck 使用了以下作品。点按许可证可查看全文及版权声明。',
+    introduction: 'Meterdeck 使用了以下作品。点按名称可查看其许可证。',
   },
 };

@@ -28,10 +28,4 @@ export default {
     title: '无需折算',
     message: '有套餐以 {{homeCurrency}} 以外的货币计价时，可在这里输入汇率。',
   },
-  discard: {
-    title: '放弃更改？',
-    message: '你输入的汇率尚未保存。',
-    confirm: '放弃',
-    cancel: '继续编辑',
-  },
 };
