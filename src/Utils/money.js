@@ -4,7 +4,7 @@ import { memoize } from './memoize';
 
 const PRICE_LIMITS = { maxDecimals: 2, maxValue: MAX_PRICE };
 const RATE_LIMITS = { maxDecimals: 6, maxValue: 99999999 };
-const MONTHLY_SUFFIX = /[/／]\s*(?:month|mo|月)\s*$/i;
+const MONTHLY_SUFFIX = /(?:[/／]|per)\s*(?:month|mo|月)\s*$/i;
 const ONE_CENT = 0.01;
 
 function parsePriceResult(text) {

@@ -8,6 +8,8 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 const HTTP_SCHEME = /^(https?):\/*/i;
 // "name://", or a scheme without slashes; "name:8080" is a host and a port.
 const OTHER_SCHEME = /^([a-z][a-z\d+.-]*:\/\/|(data|file|javascript|mailto):)/i;
+// The end of the sentence that the URL was copied from.
+const TRAILING_PUNCTUATION = /([\w/])[.,;]$/;
 const UNBRACKETED_IPV6 = /^[\da-f]*:[\da-f]*:[\da-f:.]*$/i;
 const HOSTNAME = /^(\[[\da-f:]+\]|[\w-]+(\.[\w-]+)*\.?)$/;
 
@@ -76,7 +78,10 @@ function buildUrl({ scheme = 'https', authority, path }) {
  * 'host_too_long' or 'non_ascii_host'.
  */
 export function parseHttpUrl(text) {
-  const cleanText = convertToHalfWidth(cleanPastedText(text));
+  const cleanText = convertToHalfWidth(cleanPastedText(text)).replace(
+    TRAILING_PUNCTUATION,
+    '$1',
+  );
   if (cleanText === '') {
     return { error: 'empty' };
   }

@@ -34,6 +34,7 @@ describe('prices', () => {
     ['20 usd', 20],
     ['US$20', 20],
     ['$20 / month', 20],
+    ['$20 per month', 20],
     ['\u200E20\n', 20],
     ['99,999.99', 99999.99],
   ])('parses %j as %d', (text, expected) => {

@@ -7,6 +7,8 @@ test.each([
   ['HTTPS://Relay.TEST/Team', 'https://relay.test/Team'],
   ['"https://relay.test/v1"', 'https://relay.test/v1'],
   ['https：//relay。test：8443／v1', 'https://relay.test:8443/v1'],
+  ['https://relay.test/v1。', 'https://relay.test/v1'],
+  ['https://relay.test,', 'https://relay.test/'],
   ['//relay.test', 'https://relay.test/'],
   ['https:/relay.test', 'https://relay.test/'],
   ['relay.test:8443/v1', 'https://relay.test:8443/v1'],

@@ -28,7 +28,7 @@ async function startBlockedRefresh(service) {
   return { app, refresh };
 }
 
-test('stores the snapshot and the spend baseline', async () => {
+test('stores the snapshot', async () => {
   const app = await launchStore({ services: [card] });
 
   await app.dispatch(refreshBalance('a'));
@@ -39,11 +39,24 @@ test('stores the snapshot and the spend baseline', async () => {
     total: 86.4,
     failedAt: null,
   });
+});
+
+test('stores the spend baseline', async () => {
+  const app = await launchStore({ services: [card] });
+
+  await app.dispatch(refreshBalance('a'));
+
+  const { select } = await app.relaunch();
   expect(select(selectSpendRecord, 'a').baseline.available).toBe(86.4);
 });
 
 test.each([
-  ...['newApi', 'oneApi', 'rawUnits', 'sub2api', 'liteLlm', 'unreachable'],
+  'newApi',
+  'oneApi',
+  'rawUnits',
+  'sub2api',
+  'liteLlm',
+  'unreachable',
 ])('a snapshot from %s passes validation at launch', async name => {
   const app = await launchStore({
     services: [{ ...card, providerId: 'relay', baseUrl: MOCK_URLS[name] }],
