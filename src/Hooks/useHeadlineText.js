@@ -40,9 +40,15 @@ export function useHeadlineText(service) {
   const amount = balance.amountText;
   const { kind, currency } = getBalanceSummary(snapshot);
   const isPlainBalance = kind === 'balance' && currency !== null;
-  const caption = isPlainBalance
-    ? t('cardDetail.availableBalance')
-    : capitalize(balance.caption);
+  const period = kind === 'limit' && snapshot.limitPeriod;
+  const caption = [
+    isPlainBalance
+      ? t('cardDetail.availableBalance')
+      : capitalize(balance.caption),
+    period && t(`balance.period.${period}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   if (balance.isStale || !isOnline) {
     const dateTime = formatDateTime(snapshot.fetchedAt);

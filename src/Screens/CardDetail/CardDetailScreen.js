@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { PixelRatio } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import EmptyState from '../../Components/EmptyState';
 import ScreenHeader from '../../Components/ScreenHeader';
 import ScreenLayout from '../../Components/ScreenLayout';
-import { useIsSubscriber } from '../../Hooks/useIsSubscriber';
 import { useService } from '../../Hooks/useService';
+import { useSubscription } from '../../Hooks/useSubscription';
 import { Route } from '../../Navigations/routes';
 import { getCardPalette } from '../../Utils/color';
 import BalancePanel from './Balance/BalancePanel';
@@ -22,20 +21,13 @@ function CardDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { cardId } = route.params;
   const service = useService(cardId);
-  const isSubscriber = useIsSubscriber();
+  const { isActive: isSubscriber } = useSubscription();
   const { height } = useSafeAreaFrame();
   const { card, plan, checkConfig, latestResult } = service;
 
+  // The editor deletes the card while this screen is still mounted under it.
   if (!card) {
-    return (
-      <ScreenLayout header={<ScreenHeader />}>
-        <EmptyState
-          icon="delete-outline"
-          title={t('cardDetail.deleted.title')}
-          message={t('cardDetail.deleted.message')}
-        />
-      </ScreenLayout>
-    );
+    return null;
   }
 
   const isHeadlineFixed =

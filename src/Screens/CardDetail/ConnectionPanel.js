@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../Components/AppText';
 import Button from '../../Components/Button';
+import Divider from '../../Components/Divider';
 import Notice from '../../Components/Notice';
 import Panel from '../../Components/Panel';
 import { useAnnouncement } from '../../Hooks/useAnnouncement';
@@ -63,7 +64,12 @@ function ConnectionPanel({ service, onAddEndpoint }) {
       )}
       {results.length > 0 && <ResultList results={results} />}
       {hasEndpoint && results.length === 0 && !hasReadFailed && (
-        <Notice icon="history" message={t('cardDetail.connection.empty')} />
+        <>
+          <Divider />
+          <AppText color="textSecondary" isCentered>
+            {t('cardDetail.connection.empty')}
+          </AppText>
+        </>
       )}
       {hasReadFailed && (
         <Notice

@@ -17,7 +17,11 @@ function Headline({ service, isStandalone = false }) {
   const palette = getCardPalette(colorHex);
 
   return (
-    <View accessible style={[styles.row, isStandalone && styles.standalone]}>
+    <View
+      accessible
+      testID="headline"
+      style={[styles.row, isStandalone && styles.standalone]}
+    >
       {isStandalone ? (
         <GradientFill colors={palette.gradient} cornerStyle={styles.corners} />
       ) : (

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Badge from '../../Components/Badge';
-import Notice from '../../Components/Notice';
 import Panel from '../../Components/Panel';
 import StatTiles from '../../Components/StatTiles';
 import { useFormatters } from '../../Hooks/useFormatters';
 import { useToday } from '../../Hooks/useToday';
+import { spacing } from '../../theme';
 import { findPreset } from '../../Utils/providerCatalog';
 import {
   getDaysUntilRenewal,
@@ -48,21 +49,28 @@ function PlanPanel({ plan, onAddPlan }) {
       icon="event"
       title={t('cardDetail.plan.title')}
       accessory={
-        <Badge
-          label={formatDaysAhead(getDaysUntilRenewal(renewalDay, today))}
-        />
+        <View style={styles.badges}>
+          {isRenewalDay(renewalDay, today) && (
+            <Badge tone="success" label={t('cardDetail.plan.renewedToday')} />
+          )}
+          <Badge
+            label={formatDaysAhead(getDaysUntilRenewal(renewalDay, today))}
+          />
+        </View>
       }
     >
-      {isRenewalDay(renewalDay, today) && (
-        <Notice
-          tone="primary"
-          icon="autorenew"
-          message={t('cardDetail.plan.renewedToday')}
-        />
-      )}
       <StatTiles tiles={tiles} />
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    gap: spacing.xs,
+  },
+});
 
 export default PlanPanel;

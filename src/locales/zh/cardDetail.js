@@ -1,9 +1,5 @@
 export default {
   edit: '编辑',
-  deleted: {
-    title: '此卡片已删除',
-    message: '返回查看你的其他服务。',
-  },
   perMonth: '每月',
   availableBalance: '可用余额',
   staleCaption: '{{caption}} · 截至 {{dateTime}}',
@@ -29,9 +25,10 @@ export default {
     unavailable: '此服务无法查询余额',
     addKey: '添加 API 密钥',
     failed: '刷新失败。',
-    failedWithValues: '刷新失败，显示的是上次的数据。',
+    causeWithValues: '{{cause}}显示的是上次的数据。',
     offline: '无网络，联网后即可查询余额。',
     offlineWithValues: '无网络，显示的是上次的数据。',
+    unlimited: '不限',
     noLimit: '此密钥不限额',
     rawUnits: '数值使用此服务器自己的额度单位，不是货币。',
     expires: '密钥将于 {{year}}年{{date}}到期',
@@ -45,17 +42,8 @@ export default {
     used: '已用',
     remaining: '剩余',
   },
-  period: {
-    '5h': '5 小时额度',
-    daily: '每日额度',
-    weekly: '每周额度',
-    monthly: '每月额度',
-    total: '总额度',
-    other: '本期额度',
-  },
   window: {
     left: '剩余 {{percent}}%',
-    resets: '{{dateTime}} 重置',
     wasReset: '应已于 {{dateTime}} 重置',
     amounts: '剩余 {{remaining}}，共 {{limit}}',
   },
@@ -69,10 +57,10 @@ export default {
   connection: {
     title: '连接',
     run: '开始检测',
-    note: '仅表示这部手机能否连通该端点，不代表模型速度或账户是否可用。',
+    note: '仅表示这部手机能否连通检测地址，不代表模型速度或账户是否可用。',
     empty: '还没有检测记录，结果会显示在这里。',
     noEndpoint: '检测这部手机能否连通此服务。',
-    addEndpoint: '添加端点',
+    addEndpoint: '添加检测地址',
     readFailed: '无法读取更早的结果，点按重试。',
   },
 };

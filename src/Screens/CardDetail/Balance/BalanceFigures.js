@@ -8,8 +8,14 @@ import QuotaWindow from './QuotaWindow';
 const BALANCE_FIELDS = ['total', 'granted', 'toppedUp'];
 const QUOTA_FIELDS = ['quotaLimit', 'used', 'remaining'];
 
-function getNotes({ currency, expiresAt }, t, formatDate) {
-  const notes = currency ? [] : [t('cardDetail.balance.rawUnits')];
+function getNotes({ currency, isUnlimited, expiresAt }, t, formatDate) {
+  const notes = [];
+  if (isUnlimited) {
+    notes.push(t('cardDetail.balance.noLimit'));
+  }
+  if (!currency) {
+    notes.push(t('cardDetail.balance.rawUnits'));
+  }
   if (expiresAt) {
     const expiry = new Date(expiresAt);
     const key = expiry > Date.now() ? 'expires' : 'expired';
@@ -37,7 +43,7 @@ function BalanceFigures({ snapshot, sections, isLow, isStale }) {
     ? [
         {
           label: t('cardDetail.field.quotaLimit'),
-          value: t('cardDetail.balance.noLimit'),
+          value: t('cardDetail.balance.unlimited'),
         },
         ...createTiles(['used'], snapshot),
       ]

@@ -25,10 +25,12 @@ function getFailureNotice({ status, reason, fetchedAt }, t, onEditKey) {
   if (status === BalanceStatus.UNSUPPORTED) {
     return { message: `${t('cardDetail.balance.unavailable')}\n${cause}` };
   }
-  const summaryKey = fetchedAt ? 'failedWithValues' : 'failed';
   return {
     icon: 'cloud-off',
-    message: `${t(`cardDetail.balance.${summaryKey}`)}\n${cause}`,
+    title: t('cardDetail.balance.failed'),
+    message: fetchedAt
+      ? t('cardDetail.balance.causeWithValues', { cause })
+      : cause,
   };
 }
 

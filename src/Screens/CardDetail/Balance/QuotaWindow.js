@@ -5,7 +5,7 @@ import ProgressBar from '../../../Components/ProgressBar';
 import { useFormatters } from '../../../Hooks/useFormatters';
 import { useTheme } from '../../../Hooks/useTheme';
 import { spacing } from '../../../theme';
-import { getBalanceSummary } from '../../../Utils/balanceSummary';
+import { getRemainingFraction } from '../../../Utils/balanceSummary';
 import { toWholePercent } from '../../../Utils/percent';
 
 /** One limit with its bar. hasAmounts adds the figures that the tiles omit. */
@@ -14,9 +14,7 @@ function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
   const { colors } = useTheme();
   const { formatAmount, formatDateTime } = useFormatters();
   const { period, limit, remaining, resetsAt } = quotaWindow;
-  const fraction =
-    getBalanceSummary({ quotaLimit: limit, remaining })?.remainingFraction ??
-    null;
+  const fraction = getRemainingFraction({ quotaLimit: limit, remaining });
   const currentColor = isLow ? colors.warning : colors.primary;
 
   const statusParts = [
@@ -25,10 +23,11 @@ function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
       : t('cardDetail.window.left', { percent: toWholePercent(fraction) }),
   ];
   if (resetsAt) {
-    const key = Date.parse(resetsAt) > Date.now() ? 'resets' : 'wasReset';
-    statusParts.push(
-      t(`cardDetail.window.${key}`, { dateTime: formatDateTime(resetsAt) }),
-    );
+    const key =
+      Date.parse(resetsAt) > Date.now()
+        ? 'balance.resets'
+        : 'cardDetail.window.wasReset';
+    statusParts.push(t(key, { dateTime: formatDateTime(resetsAt) }));
   }
 
   return (
@@ -38,7 +37,7 @@ function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
           variant="captionStrong"
           color={isStale ? 'textSecondary' : 'text'}
         >
-          {t(`cardDetail.period.${period}`)}
+          {t(`balance.period.${period}`)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {statusParts.join(' · ')}
