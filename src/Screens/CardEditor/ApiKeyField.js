@@ -64,7 +64,6 @@ function ApiKeyField({ context }) {
               }
               label={t(`editor.credentials.keyActions.${keyAction}`)}
               onPress={() => applyAction(keyAction)}
-              style={styles.action}
             />
           ))}
         </View>
@@ -75,7 +74,6 @@ function ApiKeyField({ context }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
 });
 
 export default ApiKeyField;
