@@ -41,6 +41,8 @@ export default [
     name: 'settings-expired-nothing-to-restore',
     query: 'scenario=lapsed',
     steps: pressInSettings('settings.restorePurchases'),
+    isMain: true,
+    isFullLength: true,
   },
   {
     name: 'settings-restored',

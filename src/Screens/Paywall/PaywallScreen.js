@@ -44,7 +44,7 @@ function PaywallScreen({ navigation, route }) {
         <IconButton
           icon="close"
           color="text"
-          backgroundColor={colors.inset}
+          backgroundColor={colors.raised}
           label={t('common.close')}
           onPress={() => navigation.goBack()}
         />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, PixelRatio } from 'react-native';
 import Badge from '../../Components/Badge';
 import BillingNotice from '../../Components/BillingNotice';
 import Icon from '../../Components/Icon';
@@ -12,6 +12,9 @@ import { useFormatters } from '../../Hooks/useFormatters';
 import { useSubscription } from '../../Hooks/useSubscription';
 import { useTheme } from '../../Hooks/useTheme';
 import { Route } from '../../Navigations/routes';
+
+// Above this scale a badge leaves the title too little width.
+const MAX_BADGE_FONT_SCALE = 1.3;
 
 const STATUS_TONES = {
   free: 'neutral',
@@ -27,6 +30,7 @@ function StatusRow({ subscription: { status, isActive, periodEndsAt } }) {
   const statusKey = `settings.subscription.${status}`;
   const title = t('paywall.title');
   const badgeLabel = t(`${statusKey}.badge`);
+  const hasBadge = PixelRatio.getFontScale() <= MAX_BADGE_FONT_SCALE;
   const subtitle = periodEndsAt
     ? t(`${statusKey}.datedDetail`, { date: formatDate(periodEndsAt) })
     : t(`${statusKey}.detail`);
@@ -36,11 +40,13 @@ function StatusRow({ subscription: { status, isActive, periodEndsAt } }) {
       leading={<IconCircle icon="workspace-premium" tone="warning" />}
       title={title}
       subtitle={subtitle}
+      value={!hasBadge && badgeLabel}
+      isValueStrong
       label={[title, badgeLabel, subtitle].join(', ')}
       onPress={isActive ? undefined : () => navigation.navigate(Route.PAYWALL)}
       trailing={
         <>
-          <Badge label={badgeLabel} tone={STATUS_TONES[status]} />
+          {hasBadge && <Badge label={badgeLabel} tone={STATUS_TONES[status]} />}
           {!isActive && <Icon name="chevron-right" color="textSecondary" />}
         </>
       }

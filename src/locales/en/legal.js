@@ -14,7 +14,7 @@ export default {
       },
       network: {
         title: 'Who the app contacts',
-        body: 'Only the addresses on your cards, DeepSeek if you add it, and your app store. It does so when you refresh or run a check, and on opening unless you switch that off. Those services see your IP address, and their own privacy policies apply.',
+        body: 'Meterdeck contacts the addresses on your cards, and DeepSeek if you add it, when you refresh, test a key or run a check, and on opening unless you switch that off. It also asks your app store about your subscription. It contacts nobody else. Those services see your IP address, and their own privacy policies apply.',
       },
       purchases: {
         title: 'Purchases',
