@@ -59,7 +59,6 @@ async function fetchSnapshot({ card, credential, apiKey }) {
     { providerKind: card.providerKind, baseUrl: credential.baseUrl, apiKey },
     { fetch: fetchInProcess },
   );
-  delete reading.tokenRouteRequestedAt;
   const time = getTimeMinutesAgo(LATEST_AGE_MINUTES);
   return reading.status === BalanceStatus.OK
     ? { ...reading, fetchedAt: time }
