@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   Keyboard,
@@ -30,6 +31,7 @@ function ModalLayer({ isVisible, isCentered, onClose, onHidden, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [isMounted, setIsMounted] = useState(false);
+  const isScreenFocused = useIsFocused();
   const wasShown = useRef(false);
   const progress = useSharedValue(0);
   const notifyHidden = useEffectEvent(() => onHidden?.());
@@ -56,7 +58,8 @@ function ModalLayer({ isVisible, isCentered, onClose, onHidden, children }) {
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
 
-  if (!isMounted) {
+  // A tapped reminder can push a screen over the one that owns this modal.
+  if (!isMounted || !isScreenFocused) {
     return null;
   }
   return (
