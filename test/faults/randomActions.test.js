@@ -1,4 +1,6 @@
+import { inspect } from 'node:util';
 import fc from 'fast-check';
+import { createFakeFileSystem } from '../../dev/fakes/fileSystem';
 import {
   checkConnectionInProcess,
   fetchInProcess,
@@ -6,6 +8,7 @@ import {
 import { MOCK_URLS } from '../../dev/mockProviders/mockUrls';
 import { FREE_CARD_LIMIT } from '../../src/Constants/limits';
 import { selectServices, selectStorageNotice } from '../../src/Redux/selectors';
+import { exportBackup } from '../../src/Redux/thunks/backupThunks';
 import {
   deleteCard,
   importCards,
@@ -24,6 +27,8 @@ import {
   flushPromises,
   launchStore,
 } from '../support/launchStore';
+
+const CONSOLE_METHODS = ['debug', 'error', 'info', 'log', 'trace', 'warn'];
 
 // Each key names its origin, so a request shows whether it was misdirected.
 const createKey = (baseUrl, serial) => `secret|${baseUrl}|${serial}`;
@@ -73,6 +78,14 @@ const ACTIONS = {
     if (fault !== 'storage' && canAddCard(model)) {
       model.cards.push(card);
     }
+  },
+
+  async export({ app, model }) {
+    await app.dispatch(exportBackup());
+    const { cards } = JSON.parse(app.fileSystem.savedFiles.at(-1).text);
+    expect(cards.map(({ id }) => id)).toEqual(
+      sortModelCards(model.cards).map(({ id }) => id),
+    );
   },
 
   async delete({ app, model }, { card, fault }) {
@@ -136,6 +149,7 @@ async function startRun() {
   const app = await launchStore({
     fetch: delayReplies(fetchInProcess),
     checkConnection: delayReplies(checkConnectionInProcess),
+    fileSystem: createFakeFileSystem(),
   });
   return { app, pendingReplies, model: { cards: [], isEntitled: false } };
 }
@@ -150,9 +164,17 @@ function expectAppToMatchModel({ app, model }) {
       : undefined,
   }));
   expect(cards).toEqual(sortModelCards(model.cards));
-  expect(JSON.stringify([app.getState(), ...app.storage.entries])).not.toMatch(
-    'secret',
+}
+
+function expectNoLeakedKey({ getState, storage, fileSystem }) {
+  const consoleCalls = CONSOLE_METHODS.flatMap(
+    name => console[name].mock.calls,
   );
+  expect(JSON.stringify(getState())).not.toMatch('secret');
+  expect(JSON.stringify([...storage.entries])).not.toMatch('secret');
+  expect(JSON.stringify(fileSystem.savedFiles)).not.toMatch('secret');
+  // JSON.stringify would omit the message of a logged Error.
+  expect(inspect(consoleCalls, { depth: null })).not.toMatch('secret');
 }
 
 function listMisdirectedRequests({ fetch }) {
@@ -163,6 +185,8 @@ function listMisdirectedRequests({ fetch }) {
   );
 }
 
+const FINAL_STEPS = [{ name: 'export' }, { name: 'relaunch' }];
+
 const stepArbitrary = fc.record({
   name: fc.constantFrom(...Object.keys(ACTIONS)),
   cardIndex: fc.nat(9),
@@ -171,6 +195,10 @@ const stepArbitrary = fc.record({
   flag: fc.boolean(),
   fault: fc.constantFrom(null, null, null, 'storage', 'keychain', 'billing'),
 });
+
+beforeEach(() => CONSOLE_METHODS.forEach(name => jest.spyOn(console, name)));
+
+afterEach(() => jest.restoreAllMocks());
 
 test('random actions with late replies and failures match the model', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, {
@@ -181,13 +209,14 @@ test('random actions with late replies and failures match the model', async () =
   await fc.assert(
     fc.asyncProperty(stepsArbitrary, async steps => {
       const run = await startRun();
-      for (const [serial, step] of [...steps, { name: 'relaunch' }].entries()) {
+      for (const [serial, step] of [...steps, ...FINAL_STEPS].entries()) {
         const { cards } = run.model;
         const card = cards[step.cardIndex % cards.length];
         injectFault(run.app, step.fault);
         await ACTIONS[step.name](run, { ...step, card }, serial);
         await flushPromises();
         expectAppToMatchModel(run);
+        expectNoLeakedKey(run.app);
       }
 
       expect(listMisdirectedRequests(run.app)).toEqual([]);
