@@ -9,7 +9,7 @@ import {
   selectPlans,
   selectSettings,
 } from '../Redux/selectors';
-import { listReminders } from '../Utils/reminderSchedule';
+import { listOverdueReminders, listReminders } from '../Utils/reminderSchedule';
 import { useDependencies } from './useDependencies';
 import { useFormatters } from './useFormatters';
 import { useIpMask } from './useIpMask';
@@ -38,7 +38,11 @@ async function createSchedule(notifications, subscriptions, leadDays) {
   if (permission !== 'granted') {
     return { status: permission, reminders: [] };
   }
-  const reminders = listReminders(subscriptions, leadDays, Date.now());
+  const now = Date.now();
+  const reminders = [
+    ...listOverdueReminders(subscriptions, leadDays, now),
+    ...listReminders(subscriptions, leadDays, now),
+  ];
   return { status: 'scheduled', reminders };
 }
 

@@ -32,23 +32,24 @@ async function requestPermission() {
   return PERMISSION_BY_STATUS[authorizationStatus];
 }
 
-function scheduleReminder({ id, cardId, title, body, triggerAt }) {
-  return notifee.createTriggerNotification(
-    {
-      id,
-      title,
-      body,
-      data: { cardId, triggerAt: String(triggerAt) },
-      android: { channelId: CHANNEL_ID, smallIcon: 'ic_notification' },
-      ios: { sound: 'default' },
-    },
-    {
-      type: TriggerType.TIMESTAMP,
-      timestamp: triggerAt,
-      // An inexact alarm needs no SCHEDULE_EXACT_ALARM permission.
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-    },
-  );
+function createNotification({ id, cardId, title, body, triggerAt }) {
+  return {
+    id,
+    title,
+    body,
+    data: { cardId, triggerAt: String(triggerAt) },
+    android: { channelId: CHANNEL_ID, smallIcon: 'ic_notification' },
+    ios: { sound: 'default' },
+  };
+}
+
+function scheduleReminder(reminder) {
+  return notifee.createTriggerNotification(createNotification(reminder), {
+    type: TriggerType.TIMESTAMP,
+    timestamp: reminder.triggerAt,
+    // An inexact alarm needs no SCHEDULE_EXACT_ALARM permission.
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
 }
 
 function replaceReminders(reminders, { channelName }) {
@@ -58,11 +59,15 @@ function replaceReminders(reminders, { channelName }) {
       name: channelName,
       sound: 'default',
     });
+    const undeliveredIds = await notifee.getTriggerNotificationIds();
     await notifee.cancelTriggerNotifications();
     for (const reminder of reminders) {
       // createTriggerNotification throws for a timestamp in the past.
       if (reminder.triggerAt > Date.now()) {
         await scheduleReminder(reminder);
+      } else if (undeliveredIds.includes(reminder.id)) {
+        // Its inexact alarm was late and has just been cancelled.
+        await notifee.displayNotification(createNotification(reminder));
       }
     }
   });

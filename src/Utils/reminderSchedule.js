@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subDays } from 'date-fns/subDays';
 import { getNextRenewalDate } from './renewal';
@@ -37,4 +38,11 @@ export function listReminders(subscriptions, leadDays, now) {
   return reminders
     .sort((first, second) => first.triggerAt - second.triggerAt)
     .slice(0, MAX_REMINDER_COUNT);
+}
+
+/** Today's reminders whose time has passed. Android may not have delivered them yet. */
+export function listOverdueReminders(subscriptions, leadDays, now) {
+  return listReminders(subscriptions, leadDays, startOfDay(now)).filter(
+    ({ triggerAt }) => triggerAt <= now,
+  );
 }

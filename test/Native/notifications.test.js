@@ -19,6 +19,10 @@ let scheduledIds;
 
 beforeEach(() => {
   scheduledIds = [];
+  notifee.displayNotification.mockClear();
+  notifee.getTriggerNotificationIds.mockImplementation(
+    async () => scheduledIds,
+  );
   notifee.createTriggerNotification.mockImplementation(async ({ id }) => {
     scheduledIds.push(id);
   });
@@ -56,6 +60,30 @@ test('skips a reminder whose time has passed', async () => {
   const reminders = [createReminder('a', Date.now() - 1), createReminder('b')];
   await notifications.replaceReminders(reminders, OPTIONS);
   expect(scheduledIds).toEqual(['b']);
+});
+
+describe('an overdue reminder', () => {
+  const reminder = createReminder('a', Date.now() - HOUR_MS);
+
+  test('is displayed once if its alarm has not fired', async () => {
+    scheduledIds = ['a'];
+    await notifications.replaceReminders([reminder], OPTIONS);
+    await notifications.replaceReminders([reminder], OPTIONS);
+    expect(notifee.displayNotification.mock.calls).toMatchObject([
+      [{ id: 'a' }],
+    ]);
+  });
+
+  test('is not repeated after its delivery', async () => {
+    await notifications.replaceReminders([reminder], OPTIONS);
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+
+  test('is dropped when it is no longer listed', async () => {
+    scheduledIds = ['a'];
+    await notifications.replaceReminders([], OPTIONS);
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
 });
 
 test('keeps only the last of two overlapping replacements', async () => {

@@ -72,6 +72,19 @@ describe('scheduling', () => {
     });
   });
 
+  test("today's reminder stays listed after 09:00, beside the next 64", async () => {
+    const { notifications } = await renderWithReminders({
+      card: { plan: { renewalDay: 17 } },
+      settings: { reminderLeadDays: 7 },
+    });
+    const [scheduledReminder] = notifications.getReminders();
+    jest.setSystemTime(Date.parse('2027-01-10T09:20:00Z'));
+    await reopenApp();
+
+    expect(notifications.getReminders()[0]).toEqual(scheduledReminder);
+    expect(notifications.getReminders()).toHaveLength(65);
+  });
+
   test('follows an edit', async () => {
     const { notifications } = await renderWithReminders();
     await openEditor('DeepSeek');
