@@ -1,15 +1,16 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { CommonActions } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../Components/AppText';
 import Button from '../../Components/Button';
 import ConfirmDialog from '../../Components/ConfirmDialog';
+import Footnote from '../../Components/Footnote';
 import Notice from '../../Components/Notice';
 import Panel from '../../Components/Panel';
 import ScreenLayout from '../../Components/ScreenLayout';
 import { useConfirmDialog } from '../../Hooks/useConfirmDialog';
+import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
 import { useFormatters } from '../../Hooks/useFormatters';
 import { useTypedRates } from '../../Hooks/useTypedRates';
 import { spacing } from '../../theme';
@@ -18,7 +19,6 @@ import RateField from './RateField';
 
 function RatesForm({ header }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { requestConfirmation, dialogProps } = useConfirmDialog();
   const { homeCurrency, foreignTotals, rates, savedAt, saveRates } =
@@ -28,30 +28,15 @@ function RatesForm({ header }) {
     defaultValues: formatRateTexts(currencies, rates),
     mode: 'onTouched',
   });
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
-
-  usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      ...t('editor.dialogs.discard', { returnObjects: true }),
-      icon: 'edit-off',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
-  });
-
-  // Leaves after the render that disables usePreventRemove.
-  useEffect(() => {
-    if (isSubmitSuccessful && navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }, [isSubmitSuccessful, navigation]);
+  const { errors, isSubmitting } = formState;
+  const { exitScreen } = useDiscardGuard(formState, requestConfirmation);
 
   const submitRates = handleSubmit(async rateTexts => {
     const { error } = await saveRates(parseRateTexts(rateTexts));
     if (error) {
       setError('root.save', { type: error });
+    } else {
+      exitScreen(CommonActions.goBack());
     }
   });
 
@@ -78,7 +63,7 @@ function RatesForm({ header }) {
 
   return (
     <ScreenLayout header={header} footer={footer}>
-      <AppText color="textSecondary" style={styles.note}>
+      <AppText color="textSecondary" style={styles.introduction}>
         {t('rates.introduction', { homeCurrency })}
       </AppText>
       <Panel style={styles.fields}>
@@ -93,9 +78,7 @@ function RatesForm({ header }) {
         ))}
       </Panel>
       {savedAt && (
-        <AppText variant="caption" color="textSecondary" style={styles.note}>
-          {t('rates.savedAt', { date: formatDate(savedAt) })}
-        </AppText>
+        <Footnote>{t('rates.savedAt', { date: formatDate(savedAt) })}</Footnote>
       )}
       <ConfirmDialog {...dialogProps} />
     </ScreenLayout>
@@ -103,7 +86,7 @@ function RatesForm({ header }) {
 }
 
 const styles = StyleSheet.create({
-  note: { marginHorizontal: spacing.xs },
+  introduction: { marginHorizontal: spacing.xs },
   fields: { gap: spacing.lg },
 });
 
