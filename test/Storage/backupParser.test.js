@@ -44,6 +44,10 @@ test.each([
   ['settings', { settings: [] }],
   ['settings.language', { settings: { language: 'fr' } }],
   ['settings.lastRatesJson', { settings: { lastRatesJson: '{' } }],
+  [
+    'settings.ratesFetchedAt',
+    { settings: { ...fixture.settings, ratesFetchedAt: null } },
+  ],
 ])('names the invalid field %s', (field, changes) => {
   expect(parseWith(changes).error).toEqual({ code: 'invalid_field', field });
 });
@@ -57,6 +61,10 @@ test.each([
   [
     'plan.monthlyPrice',
     { plan: { ...fixture.cards[2].plan, monthlyPrice: '5' } },
+  ],
+  [
+    'plan.monthlyPrice',
+    { plan: { ...fixture.cards[2].plan, monthlyPrice: 9.999 } },
   ],
   ['checkConfig', { checkConfig: null }],
   [
@@ -77,15 +85,18 @@ test.each([
   });
 });
 
-test.each([null, 5, {}, { ...fixture.cards[0], name: 5 }])(
-  'numbers card %#, which has no valid name',
-  card => {
-    expect(parseWith({ cards: [card] }).error).toEqual({
-      code: 'invalid_card_name',
-      cardNumber: 1,
-    });
-  },
-);
+test.each([
+  null,
+  5,
+  {},
+  { ...fixture.cards[0], name: 5 },
+  { ...fixture.cards[0], name: ' ' },
+])('numbers card %#, which has no valid name', card => {
+  expect(parseWith({ cards: [card] }).error).toEqual({
+    code: 'invalid_card_name',
+    cardNumber: 1,
+  });
+});
 
 test('names both cards that share an id', () => {
   expect(parseWithCard({ id: fixture.cards[0].id }).error).toEqual({
