@@ -2,28 +2,50 @@ const META = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
 const AOSP = 'Copyright The Android Open Source Project';
 
 // Native libraries that React Native's podspecs and the Gradle files link.
+// Each notice is from the project's licence file or source headers, without a
+// year where that depends on the linked version.
 // Boost is omitted: its licence requires no notice in a compiled app.
 const NATIVE_LIBRARIES = [
   ['AndroidX', 'Apache-2.0', AOSP],
   [
     'Apache Commons Lang',
     'Apache-2.0',
-    'Copyright The Apache Software Foundation',
+    'Copyright The Apache Software Foundation\nThis product includes software developed by The Apache Software Foundation (http://www.apache.org/).',
   ],
-  ['double-conversion', 'BSD-3-Clause', 'Copyright the V8 project authors'],
-  ['EventBus', 'Apache-2.0', 'Copyright Markus Junginger, greenrobot'],
-  ['fast_float', 'MIT', 'Copyright The fast_float authors'],
-  ['fbjni', 'Apache-2.0', META],
-  ['fmt', 'MIT', 'Copyright Victor Zverovich and {fmt} contributors'],
+  [
+    'double-conversion',
+    'BSD-3-Clause',
+    'Copyright 2012 the V8 project authors. All rights reserved.',
+  ],
+  [
+    'EventBus',
+    'Apache-2.0',
+    'Copyright (C) Markus Junginger, greenrobot (http://greenrobot.org)',
+  ],
+  ['fast_float', 'MIT', 'Copyright (c) 2021 The fast_float authors'],
+  ['fbjni', 'Apache-2.0', 'Copyright (c) Facebook, Inc. and its affiliates.'],
+  [
+    'fmt',
+    'MIT',
+    'Copyright (c) 2012 - present, Victor Zverovich and {fmt} contributors',
+  ],
   ['Folly', 'Apache-2.0', META],
   ['Fresco', 'MIT', META],
-  ['glog', 'BSD-3-Clause', 'Copyright Google Inc.'],
+  ['glog', 'BSD-3-Clause', 'Copyright (c) Google Inc. All rights reserved.'],
   ['Guava', 'Apache-2.0', 'Copyright The Guava Authors'],
   ['Hermes', 'MIT', META],
-  ['Kotlin and kotlinx.coroutines', 'Apache-2.0', 'Copyright JetBrains s.r.o.'],
+  [
+    'Kotlin and kotlinx.coroutines',
+    'Apache-2.0',
+    'Copyright JetBrains s.r.o. and Kotlin Programming Language contributors.',
+  ],
   ['Material Components for Android', 'Apache-2.0', AOSP],
   ['OkHttp and Okio', 'Apache-2.0', 'Copyright Square, Inc.'],
-  ['SocketRocket', 'BSD-3-Clause', 'Copyright Facebook, Inc.'],
+  [
+    'SocketRocket',
+    'BSD-3-Clause',
+    'Copyright (c) 2016-present, Facebook, Inc. All rights reserved.',
+  ],
   ['SoLoader', 'Apache-2.0', META],
   ['Yoga', 'MIT', META],
 ].map(([name, license, notice]) => ({ name, license, notice }));
@@ -37,7 +59,7 @@ const ASSETS = [
   {
     name: 'Material Icons',
     license: 'Apache-2.0',
-    notice: 'Copyright Google LLC',
+    notice: 'Copyright 2018 Google, Inc. All Rights Reserved.',
   },
   {
     name: 'Poppins',
