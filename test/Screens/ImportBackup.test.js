@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeFileSystem } from '../../dev/fakes/fileSystem';
 import { buildService } from '../../dev/scenarios/builders';
 import fixture from '../fixtures/backup-format-1.json';
 import { pickBackupText, readStored } from '../support/backupActions';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import { openCard, pressButton, pressControl } from '../support/userActions';
 
 const [deepSeekCard, relayCard, claudeCard] = fixture.cards;
@@ -154,6 +154,27 @@ describe('over the free limit', () => {
     expect(listStoredNames(app)).toHaveLength(4);
   });
 
+  test('a lapse during the preview limits the selection', async () => {
+    const app = await openPreview({ billingState: 'active' });
+    await act(async () => app.billing.changeState('lapsed'));
+    await pressButton('Import 3 cards');
+
+    expect(listStoredNames(app)).toHaveLength(3);
+  });
+
+  test('a double tap imports the selection once', async () => {
+    const app = await openPreview();
+    const button = screen.getByRole('button', { name: 'Import 3 cards' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime(1000);
+
+    expect(screen.getByText('3 cards imported')).toBeOnTheScreen();
+    expect(listStoredNames(app)).toHaveLength(3);
+  });
+
   test('no card can be chosen when the limit is reached', async () => {
     await openPreview({ scenario: 'free' });
     expect(
@@ -188,7 +209,7 @@ describe('preferences', () => {
     await pressButton('Import 3 cards');
     expect(notifications.getScriptedPermission()).toBe('undetermined');
 
-    await pressButton('Renewal reminders: Permission needed');
+    await pressButton(/^Reminders are on/);
     await pressButton('Allow notifications');
     expect(notifications.getReminders()).toHaveLength(64);
   });

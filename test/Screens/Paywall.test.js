@@ -116,7 +116,7 @@ describe('the subtitle', () => {
   it('claims no limit when the Paywall was not opened to add a card', async () => {
     await openPaywallFromSettings();
 
-    expect(screen.getByText(/^More than 3 cards/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Keep track of every service/)).toBeOnTheScreen();
   });
 });
 
@@ -142,7 +142,7 @@ describe('Subscribe', () => {
 
     await pressButton('Subscribe');
 
-    expect(screen.queryByText(/couldn't/i)).toBeNull();
+    expect(screen.queryByText(/didn't finish/)).toBeNull();
     expect(getSubscribeButton()).toBeEnabled();
   });
 
@@ -151,7 +151,7 @@ describe('Subscribe', () => {
 
     await pressButton('Subscribe');
 
-    expect(screen.getByText(/couldn't be completed/)).toBeOnTheScreen();
+    expect(screen.getByText(/didn't finish/)).toBeOnTheScreen();
   });
 
   it('stays open while the store reports a purchase but no entitlement', async () => {

@@ -36,8 +36,8 @@ test('enabling asks for permission and lists the next reminders', async () => {
   await pressControl('radio', '3 days before');
 
   expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
-  expect(screen.getByText('Jan 17, 09:00')).toBeOnTheScreen();
-  expect(screen.getByText('$10.00 on Jan 20')).toBeOnTheScreen();
+  expect(screen.getByText('Jan 17')).toBeOnTheScreen();
+  expect(screen.getByText('$10.00 due Jan 20')).toBeOnTheScreen();
 });
 
 test('Settings shows the chosen lead time', async () => {

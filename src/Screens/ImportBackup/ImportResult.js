@@ -11,7 +11,7 @@ import { supportsBalance } from '../../Utils/baseUrl';
 function ImportResult({ cards }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, isBlocked } = useReminders();
+  const { isBlocked } = useReminders();
   const missingKeyCount = cards.filter(card =>
     supportsBalance(card.providerKind),
   ).length;
@@ -36,8 +36,7 @@ function ImportResult({ cards }) {
         <Notice
           tone="warning"
           icon="notifications-off"
-          title={t('backup.result.reminders')}
-          message={t(`reminders.blocked.${status}.title`)}
+          message={t('backup.result.reminders')}
           onPress={() => navigation.navigate(Route.REMINDERS)}
         />
       )}

@@ -68,10 +68,10 @@ const createStyles = ({ colors }) =>
     screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
     decoration: {
       position: 'absolute',
-      top: -330,
+      top: '-39%',
       left: '-40%',
       width: '170%',
-      height: 560,
+      height: '66%',
       borderRadius: 80,
       opacity: 0.6,
       backgroundColor: colors.primaryTint,

@@ -12,7 +12,7 @@ const VISIBLE_REMINDER_COUNT = 5;
 
 function UpcomingReminders({ reminders }) {
   const { t } = useTranslation();
-  const { formatAmount, formatDate, formatDateTime } = useFormatters();
+  const { formatAmount, formatDate } = useFormatters();
   const now = useNow();
 
   if (reminders.length === 0) {
@@ -38,7 +38,8 @@ function UpcomingReminders({ reminders }) {
                 price: formatAmount(plan.monthlyPrice, plan.currency),
                 date: formatDate(renewalDate),
               })}
-              value={formatDateTime(triggerAt)}
+              value={formatDate(triggerAt)}
+              isValueStrong
             />
           ))}
       </ListSection>

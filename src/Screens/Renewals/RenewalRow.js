@@ -26,7 +26,7 @@ function RenewalRow({ card, plan, date, days }) {
             <AppText variant="caption" color="textSecondary">
               {formatMonth(date, locale)}
             </AppText>
-            <AppText variant="heading">{date.getDate()}</AppText>
+            <AppText variant="title">{date.getDate()}</AppText>
           </View>
           <ServiceAvatar iconKey={card.iconKey} colorHex={card.colorHex} />
         </>

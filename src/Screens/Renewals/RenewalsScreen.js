@@ -28,7 +28,7 @@ function RenewalsScreen({ navigation }) {
   const { renewals, costGroups, outdatedRatesDate } = useRenewals();
   const remindersAction = {
     icon: 'notifications',
-    label: t('renewals.reminders'),
+    label: t('reminders.title'),
     onPress: () => navigation.navigate(Route.REMINDERS),
   };
 

@@ -4,9 +4,10 @@ import Circle from '../../Components/Circle';
 import { useTheme } from '../../Hooks/useTheme';
 import { radius, spacing } from '../../theme';
 import { getReadableColor } from '../../Utils/color';
+import { toWholePercent } from '../../Utils/percent';
 
 function formatShare(fraction) {
-  return fraction < 0.01 ? '<1%' : `${Math.round(fraction * 100)}%`;
+  return fraction < 0.01 ? '<1%' : `${toWholePercent(fraction)}%`;
 }
 
 /** Each card's share of the cost, as a stacked bar and its legend. */

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import AppText from '../../Components/AppText';
+import Footnote from '../../Components/Footnote';
 import ListRow from '../../Components/ListRow';
 import ListSection from '../../Components/ListSection';
 import { Route } from '../../Navigations/routes';
-import { spacing } from '../../theme';
 import { APP_VERSION } from './appVersion';
 
 const LEGAL_PAGES = [
@@ -35,15 +33,9 @@ function AboutSection() {
           value={APP_VERSION}
         />
       </ListSection>
-      <AppText variant="caption" color="textSecondary" style={styles.note}>
-        {t('settings.disclaimer')}
-      </AppText>
+      <Footnote>{t('settings.disclaimer')}</Footnote>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { marginTop: spacing.xs, marginHorizontal: spacing.sm },
-});
 
 export default AboutSection;

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import IconCircle from '../../Components/IconCircle';
@@ -15,14 +14,6 @@ import { Route } from '../../Navigations/routes';
 import { spacing } from '../../theme';
 
 const EXPORT_TONES = { saved: 'success', failed: 'error' };
-
-function RowNotice(noticeProps) {
-  return (
-    <View style={styles.notice}>
-      <Notice {...noticeProps} />
-    </View>
-  );
-}
 
 function RemindersRow() {
   const { t } = useTranslation();
@@ -46,32 +37,6 @@ function RemindersRow() {
   );
 }
 
-function RefreshOnOpenRow() {
-  const { t } = useTranslation();
-  const { settings, saveSettings } = useSettings();
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
-
-  async function handleChange(refreshOnOpen) {
-    const { error } = await saveSettings({ refreshOnOpen });
-    setHasSaveFailed(Boolean(error));
-  }
-
-  return (
-    <>
-      <ToggleRow
-        icon="sync"
-        title={t('reminders.refreshOnOpen.title')}
-        subtitle={t('reminders.refreshOnOpen.subtitle')}
-        isOn={settings.refreshOnOpen}
-        onChange={handleChange}
-      />
-      {hasSaveFailed && (
-        <RowNotice tone="error" message={t('common.saveFailed')} />
-      )}
-    </>
-  );
-}
-
 function ExportRow() {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -92,23 +57,34 @@ function ExportRow() {
         onPress={startExport}
       />
       {exportStatus in EXPORT_TONES && (
-        <RowNotice
-          tone={EXPORT_TONES[exportStatus]}
-          message={t(`backup.export.${exportStatus}`)}
-        />
+        <View style={styles.notice}>
+          <Notice
+            tone={EXPORT_TONES[exportStatus]}
+            message={t(`backup.export.${exportStatus}`)}
+          />
+        </View>
       )}
     </>
   );
 }
 
-function DataSection() {
+function DataSection({ onSaveResult }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { settings, saveSettings } = useSettings();
 
   return (
-    <ListSection title={t('reminders.sectionTitle')}>
+    <ListSection title={t('settings.remindersAndData')}>
       <RemindersRow />
-      <RefreshOnOpenRow />
+      <ToggleRow
+        icon="sync"
+        title={t('settings.refreshOnOpen')}
+        subtitle={t('settings.refreshOnOpenDetail')}
+        isOn={settings.refreshOnOpen}
+        onChange={refreshOnOpen =>
+          saveSettings({ refreshOnOpen }).then(onSaveResult)
+        }
+      />
       <ExportRow />
       <ListRow
         icon="file-download"

@@ -32,7 +32,7 @@ function SettingsScreen() {
       <SubscriptionSection />
       <DisplaySection onSaveResult={handleSaveResult} />
       <HiddenServicesSection onSaveResult={handleSaveResult} />
-      <DataSection />
+      <DataSection onSaveResult={handleSaveResult} />
       <AboutSection />
     </ScreenLayout>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, PixelRatio } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Badge from '../../Components/Badge';
 import BillingNotice from '../../Components/BillingNotice';
 import Icon from '../../Components/Icon';
@@ -13,8 +14,8 @@ import { useSubscription } from '../../Hooks/useSubscription';
 import { useTheme } from '../../Hooks/useTheme';
 import { Route } from '../../Navigations/routes';
 
-// Above this scale a badge leaves the title too little width.
-const MAX_BADGE_FONT_SCALE = 1.3;
+// On a narrower screen, at normal text size, a badge makes the title wrap.
+const MIN_WIDTH_FOR_BADGE = 340;
 
 const STATUS_TONES = {
   free: 'neutral',
@@ -30,7 +31,8 @@ function StatusRow({ subscription: { status, isActive, periodEndsAt } }) {
   const statusKey = `settings.subscription.${status}`;
   const title = t('paywall.title');
   const badgeLabel = t(`${statusKey}.badge`);
-  const hasBadge = PixelRatio.getFontScale() <= MAX_BADGE_FONT_SCALE;
+  const { width } = useSafeAreaFrame();
+  const hasBadge = width >= MIN_WIDTH_FOR_BADGE * PixelRatio.getFontScale();
   const subtitle = periodEndsAt
     ? t(`${statusKey}.datedDetail`, { date: formatDate(periodEndsAt) })
     : t(`${statusKey}.detail`);

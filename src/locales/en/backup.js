@@ -48,8 +48,7 @@ export default {
     keyHint:
       'Backups hold no API keys. A key that you add later goes to the address shown, so import only cards whose address you recognise.',
     settingsTitle: 'Import preferences and rates',
-    settingsSubtitle:
-      'Replaces your display and reminder settings, home currency and exchange rates',
+    settingsSubtitle: 'Replaces the ones on this phone',
     importCards_one: 'Import {{count}} card',
     importCards_other: 'Import {{count}} cards',
     importSettings: 'Import preferences',
@@ -74,7 +73,7 @@ export default {
     keys_other:
       '{{count}} cards need their API keys to show a balance. Open each one and tap Add API key.',
     complete: 'Everything you chose is now on this phone.',
-    reminders: 'Renewal reminders:',
+    reminders: "Reminders are on, but can't reach you yet.",
     action: 'Go to my cards',
   },
 };

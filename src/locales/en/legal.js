@@ -14,7 +14,7 @@ export default {
       },
       network: {
         title: 'Who the app contacts',
-        body: 'Meterdeck contacts the addresses on your cards, and DeepSeek if you add it, when you refresh, test a key or run a check, and on opening unless you switch that off. It also asks your app store about your subscription. It contacts nobody else. Those services see your IP address, and their own privacy policies apply.',
+        body: 'Meterdeck contacts the addresses on your cards, and DeepSeek if you add it, when you refresh, test a key or run a check. With Refresh when opened on, it does so on opening and when the network returns too. It also asks your app store about your subscription. It contacts nobody else. Those services see your IP address, and their own privacy policies apply.',
       },
       purchases: {
         title: 'Purchases',
@@ -22,7 +22,7 @@ export default {
       },
       device: {
         title: 'Backups, reminders and the clipboard',
-        body: 'An exported backup goes where you save it and leaves out API keys. Reminders are scheduled on this phone. The clipboard is read only when you tap Paste.',
+        body: 'An exported backup goes where you save it. It leaves out API keys and is not encrypted. Reminders are scheduled on this phone. The clipboard is read only when you tap Paste.',
       },
     },
   },

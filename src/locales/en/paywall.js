@@ -3,7 +3,7 @@ export default {
   subtitles: {
     atLimit: "You're using all {{cardLimit}} free cards.",
     overLimit: 'You keep all {{cardCount}} cards. Subscribe to add more.',
-    general: 'More than {{cardLimit}} cards, and a chart for each.',
+    general: 'Keep track of every service you use.',
   },
   benefits: {
     cards: {
@@ -67,7 +67,7 @@ export default {
     restored: 'Your subscription is restored.',
     nothing_to_restore: 'This store account has no subscription to restore.',
     purchase_failed:
-      "The purchase couldn't be completed. Try again, or tap Restore if you were charged.",
+      "The purchase didn't finish. Try again, or tap Restore if you were charged.",
     restore_failed:
       "Purchases couldn't be restored. Check your connection and store account, then try again.",
     manage_failed:

@@ -1,10 +1,5 @@
 export default {
   title: 'Renewal reminders',
-  sectionTitle: 'Reminders and data',
-  refreshOnOpen: {
-    title: 'Refresh when opened',
-    subtitle: 'Cards older than 15 minutes',
-  },
   leadDaysTitle: 'Remind me at 09:00',
   leadDays: {
     off: 'Off',
@@ -14,7 +9,7 @@ export default {
     7: '7 days before',
   },
   offHint:
-    'Get a notification before each plan renews, hidden cards included. Reminders are made on this phone and work offline.',
+    'Get a notification before each plan renews, hidden cards included. Reminders work offline.',
   blocked: {
     denied: {
       title: 'Notifications are off',
@@ -37,7 +32,7 @@ export default {
   },
   upcoming: {
     title: 'Next reminders',
-    renewal: '{{price}} on {{date}}',
+    renewal: '{{price}} due {{date}}',
     hint: 'Meterdeck keeps the next {{maxCount}} reminders scheduled and tops them up whenever you open it. Battery saving can delay one a little.',
     empty:
       'Nothing to remind you of yet. Give a card a price and a renewal day, and its reminders appear here.',

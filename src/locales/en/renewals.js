@@ -1,6 +1,5 @@
 export default {
   title: 'Renewals',
-  reminders: 'Renewal reminders',
   perMonth: 'Per month',
   perYear: 'Per year',
   ratesFrom: 'Converted with rates from {{date}}',

@@ -19,7 +19,7 @@ export default {
   hideIps: 'Hide IP addresses',
   hideIpsDetail: 'On every screen',
   homeCurrency: 'Home currency',
-  homeCurrencyDetail: 'Adds a converted total',
+  homeCurrencyDetail: 'For a converted total',
   off: 'Off',
   clearRates: {
     title: 'Change home currency?',
@@ -40,6 +40,9 @@ export default {
     emptyTitle: 'No hidden services',
     emptyDetail: 'Cards that you hide in Edit appear here',
   },
+  remindersAndData: 'Reminders and data',
+  refreshOnOpen: 'Refresh when opened',
+  refreshOnOpenDetail: 'If over 15 minutes out of date',
   about: 'About',
   version: 'Version',
   disclaimer:

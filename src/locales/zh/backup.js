@@ -43,7 +43,7 @@ export default {
     keyHint:
       '备份不包含 API 密钥。之后填写的密钥会发往所示地址，请只导入你认得地址的卡片。',
     settingsTitle: '导入偏好设置和汇率',
-    settingsSubtitle: '将替换当前的显示和提醒设置、本位币及汇率',
+    settingsSubtitle: '将替换这部手机上的现有设置',
     importCards_one: '导入 {{count}} 张卡片',
     importCards_other: '导入 {{count}} 张卡片',
     importSettings: '导入偏好设置',
@@ -67,7 +67,7 @@ export default {
     keys_other:
       '有 {{count}} 张卡片需要 API 密钥才能显示余额。请逐张打开并点按“添加 API 密钥”。',
     complete: '所选内容已全部保存到这部手机。',
-    reminders: '续费提醒：',
+    reminders: '续费提醒已开启，但暂时无法送达。',
     action: '查看我的卡片',
   },
 };

@@ -3,7 +3,7 @@ export default {
   subtitles: {
     atLimit: '{{cardLimit}} 张免费卡片已全部用完。',
     overLimit: '现有的 {{cardCount}} 张卡片都会保留，订阅后可继续添加。',
-    general: '不再限于 {{cardLimit}} 张卡片，每张都有延迟图表。',
+    general: '你在用的每项服务，都能一目了然。',
   },
   benefits: {
     cards: { title: '卡片数量不限', detail: '所有套餐、密钥和中转站集中管理' },
@@ -30,16 +30,16 @@ export default {
     title: '免费试用 {{trial}}',
     detail: '之后每{{period}}续费',
     terms:
-      '免费试用 {{trial}}，之后每{{period}} {{price}}。订阅会自动续费；如需取消，请在试用或当前周期结束前至少 24 小时前往应用商店设置操作。',
+      '免费试用 {{trial}}，之后每{{period}} {{price}}。订阅会自动续费，除非你在试用或当前周期结束前至少 24 小时在商店设置中取消。',
   },
   paidOffer: {
     title: '今天开始',
     detail: '每{{period}}续费',
     terms:
-      '今天支付 {{price}}，之后每{{period}}按此价格自动续费；如需取消，请在当前周期结束前至少 24 小时前往应用商店设置操作。',
+      '今天支付 {{price}}，之后每{{period}}按此价格自动续费，除非你在当前周期结束前至少 24 小时在商店设置中取消。',
   },
   renewalTerms:
-    '价格以你所在地区的应用商店为准。订阅会自动续费；如需取消，请在当前周期结束前至少 24 小时前往应用商店设置操作。',
+    '价格以你所在地区的应用商店为准。订阅会自动续费，除非你在当前周期结束前至少 24 小时在商店设置中取消。',
   scope:
     '不包含 AI 订阅、API 额度或中转站费用。不订阅也可以使用 Meterdeck，最多 {{cardLimit}} 张卡片。',
   loadingPrice: '正在获取价格…',

@@ -1,10 +1,5 @@
 export default {
   title: '续费提醒',
-  sectionTitle: '提醒与数据',
-  refreshOnOpen: {
-    title: '打开时刷新',
-    subtitle: '超过 15 分钟未更新的卡片',
-  },
   leadDaysTitle: '在 09:00 提醒我',
   leadDays: {
     off: '关闭',
@@ -14,7 +9,7 @@ export default {
     7: '提前 7 天',
   },
   offHint:
-    '在每个套餐续费前收到通知，已隐藏的卡片也包括在内。提醒在这部手机上生成，离线也能收到。',
+    '在每个套餐续费前收到通知，已隐藏的卡片也包括在内。离线也能收到提醒。',
   blocked: {
     denied: {
       title: '通知已关闭',

@@ -1,9 +1,8 @@
 export default {
   title: '续费',
-  reminders: '续费提醒',
   perMonth: '每月',
   perYear: '每年',
-  ratesFrom: '按 {{date}} 的汇率换算',
+  ratesFrom: '按 {{date}}的汇率折算',
   nextDays: '未来 {{days}} 天',
   later: '之后',
   hidden: '已隐藏',

@@ -40,6 +40,9 @@ export default {
     emptyTitle: '没有隐藏的服务',
     emptyDetail: '在编辑页隐藏的卡片会出现在这里',
   },
+  remindersAndData: '提醒与数据',
+  refreshOnOpen: '打开时刷新',
+  refreshOnOpenDetail: '超过 15 分钟未更新的卡片',
   about: '关于',
   version: '版本',
   disclaimer:
