@@ -46,6 +46,11 @@ export function useHeadlineText(service) {
       ? t('cardDetail.availableBalance')
       : capitalize(balance.caption),
     period && t(`balance.period.${period}`),
+    ...snapshot.otherBalances.map(other =>
+      t('balance.otherBalance', {
+        amount: formatAmount(other.total, other.currency),
+      }),
+    ),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -59,8 +64,10 @@ export function useHeadlineText(service) {
     return { amount, captions: [caption] };
   }
   const forecast = getForecastText(balance.forecast, currency, t, formatAmount);
+  const isCaptionRedundant =
+    isPlainBalance && snapshot.otherBalances.length === 0;
   return {
     amount,
-    captions: isPlainBalance ? [forecast] : [caption, forecast],
+    captions: isCaptionRedundant ? [forecast] : [caption, forecast],
   };
 }

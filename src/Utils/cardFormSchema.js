@@ -8,7 +8,7 @@ import {
 import { parseApiKey } from './apiKey';
 import { getKeyOrigin } from './baseUrl';
 import { parseDecimal } from './decimal';
-import { getPriceError } from './money';
+import { getPriceError, hasCurrencyMismatch } from './money';
 import { cleanPastedText } from './pastedText';
 import { parseHttpUrl } from './url';
 
@@ -27,8 +27,10 @@ export function normalizeName(text) {
   return text.replace(/\s+/g, ' ').trim();
 }
 
+/** Rejects any currency symbol: the provider decides the balance's currency. */
 export function parseThreshold(text) {
-  return parseDecimal(text, THRESHOLD_LIMITS);
+  const result = parseDecimal(text, THRESHOLD_LIMITS);
+  return result.currencySymbols?.length > 0 ? { error: 'currency' } : result;
 }
 
 /** Returns the typed seconds in milliseconds, or null when out of range. */
@@ -62,6 +64,12 @@ function getNameError({ name }) {
   return [...normalizeName(name)].length > MAX_NAME_LENGTH ? 'too_long' : null;
 }
 
+function getPriceFieldError({ price, currency }) {
+  return hasCurrencyMismatch(price, currency)
+    ? 'currency'
+    : ignoreEmpty(getPriceError(price));
+}
+
 function getApiKeyError({ apiKey, keyAction, baseUrl }, context) {
   const { error } = parseApiKey(apiKey);
   const isRequired =
@@ -85,7 +93,7 @@ function createField(group, getErrorCode) {
  */
 export const cardFormSchema = object({
   name: createField('name', getNameError),
-  price: createField('price', ({ price }) => ignoreEmpty(getPriceError(price))),
+  price: createField('price', getPriceFieldError),
   renewalDay: createField('renewalDay', ({ price, renewalDay }) =>
     hasPlan(price) && renewalDay === null ? 'empty' : null,
   ),

@@ -9,7 +9,7 @@ import {
   parseThreshold,
   parseTimeoutMs,
 } from './cardFormSchema';
-import { parsePrice } from './money';
+import { hasCurrencyMismatch, parsePrice } from './money';
 import { parseHttpUrl } from './url';
 
 /** The records that a new card of `provider` starts from. */
@@ -61,7 +61,7 @@ export function toFormValues(service, defaultCurrency) {
 
 function toPlan({ presetId, price, currency, renewalDay }) {
   const monthlyPrice = parsePrice(price);
-  return monthlyPrice === null
+  return monthlyPrice === null || hasCurrencyMismatch(price, currency)
     ? null
     : { presetId, monthlyPrice, currency, renewalDay };
 }

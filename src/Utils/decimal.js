@@ -1,15 +1,11 @@
-import { CURRENCIES } from '../Constants/currencies';
+import { CURRENCY_SYMBOL_PATTERN as SYMBOL } from './currencySymbols';
 import { cleanPastedText } from './pastedText';
 
 const MAX_INPUT_LENGTH = 64;
 
-const CURRENCY_CODE = [...CURRENCIES.map(({ code }) => code), 'RMB'].join('|');
-const SIGN_QUALIFIER = 'US|CA|AU|NZ|HK|NT|SG|MX|CN|JP|[ACRS]';
-const CURRENCY_SIGN = `(?:${SIGN_QUALIFIER})?[$£¥฿\\u20A0-\\u20BF]`;
-const CURRENCY_WORD = '人民币|[美欧日港]?元|块|円|원|kr|zł|kč';
-const CURRENCY = `(?:${CURRENCY_SIGN}|${CURRENCY_CODE}|${CURRENCY_WORD})`;
-const CURRENCY_PREFIX = new RegExp(`^(?:${CURRENCY} ?){1,2}`, 'i');
-const CURRENCY_SUFFIX = new RegExp(`(?: ?${CURRENCY}){1,2}$`, 'i');
+const CURRENCY_SYMBOLS = new RegExp(SYMBOL, 'gi');
+const CURRENCY_PREFIX = new RegExp(`^(?:${SYMBOL} ?){1,2}`, 'i');
+const CURRENCY_SUFFIX = new RegExp(`(?: ?${SYMBOL}){1,2}$`, 'i');
 
 const UNGROUPED_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 // One repeated group separator, then a different decimal separator.
@@ -42,11 +38,11 @@ function splitDigits(number) {
 }
 
 /**
- * Parses a non-negative number as typed or pasted in any common convention,
- * ignoring a currency sign or code around it.
+ * Parses a non-negative number as typed or pasted in any common convention.
  *
- * @returns `{ value }`, or `{ error }` with one of the codes that
- *   getPriceError and getRateError document.
+ * @returns `{ value, currencySymbols }` with the currency signs or codes around
+ *   the number, or `{ error }` with one of the codes that getPriceError and
+ *   getRateError document.
  */
 export function parseDecimal(text, { maxDecimals, maxValue }) {
   const input = normalizeInput(text);
@@ -77,5 +73,7 @@ export function parseDecimal(text, { maxDecimals, maxValue }) {
     return { error: 'decimals' };
   }
   const value = Number(`${digits.integer}.${digits.fraction}`);
-  return value > maxValue ? { error: 'too_large' } : { value };
+  return value > maxValue
+    ? { error: 'too_large' }
+    : { value, currencySymbols: input.match(CURRENCY_SYMBOLS) ?? [] };
 }

@@ -1,14 +1,18 @@
 import { MAX_PRICE } from '../Constants/limits';
+import { isSymbolOfCurrency } from './currencySymbols';
 import { parseDecimal } from './decimal';
 import { memoize } from './memoize';
 
 const PRICE_LIMITS = { maxDecimals: 2, maxValue: MAX_PRICE };
 const RATE_LIMITS = { maxDecimals: 6, maxValue: 99999999 };
 const MONTHLY_SUFFIX = /(?:[/／]|per)\s*(?:month|mo|月)\s*$/i;
+const OTHER_PERIOD = /year|yr|annu|quarter|week|[年季周]/i;
 const ONE_CENT = 0.01;
 
 function parsePriceResult(text) {
-  return parseDecimal(text.replace(MONTHLY_SUFFIX, ''), PRICE_LIMITS);
+  return OTHER_PERIOD.test(text)
+    ? { error: 'period' }
+    : parseDecimal(text.replace(MONTHLY_SUFFIX, ''), PRICE_LIMITS);
 }
 
 function parseRateResult(text) {
@@ -26,11 +30,18 @@ export function parsePrice(text) {
  * - `empty`: nothing but whitespace
  * - `negative`: a leading minus sign
  * - `format`: not a plain number (`1e3`, `20k`, `1,2,3`)
+ * - `period`: not a price per month (`$200/year`)
  * - `decimals`: more than 2 decimals (`1.299`)
  * - `too_large`: above MAX_PRICE
  */
 export function getPriceError(text) {
   return parsePriceResult(text).error ?? null;
+}
+
+/** True when the price `text` has a sign or code that cannot mean `currency`. */
+export function hasCurrencyMismatch(text, currency) {
+  const { currencySymbols = [] } = parsePriceResult(text);
+  return currencySymbols.some(symbol => !isSymbolOfCurrency(symbol, currency));
 }
 
 /** Returns the typed exchange rate as a number, or null when it is invalid. */

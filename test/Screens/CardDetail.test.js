@@ -125,7 +125,7 @@ test.each(['Edit', 'Add plan', 'Add endpoint'])(
   },
 );
 
-test('a pressed reminder replaces the open card and its results', async () => {
+test('a pressed reminder opens its card without the results of the open card', async () => {
   const services = [
     buildService({ name: 'Work', results: [{}] }),
     buildService({ providerId: 'claude' }),

@@ -80,6 +80,12 @@ test('shows two currencies separately', async () => {
   expect(getTileValues('Total')).toEqual(['$12.50', 'CN¥86.40']);
 });
 
+test('names the second currency in the headline', async () => {
+  await renderCardDetail({ apiKey: TEST_API_KEYS.twoCurrencies });
+  await pressButton('Refresh');
+  expect(screen.getByTestId('headline')).toHaveTextContent(/Also CN¥86\.40/);
+});
+
 test('greys the last values and names the cause after a failure', async () => {
   await renderCardDetail(
     { apiKey, snapshot },

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { MOCK_URLS } from '../../dev/mockProviders/mockUrls';
 import { TEST_API_KEYS } from '../../dev/testApiKeys';
 import {
@@ -124,51 +124,38 @@ describe('a saved key', () => {
   });
 });
 
-describe('Test key', () => {
-  test('asks for a key when there is none', async () => {
-    await openNewCardEditor('DeepSeek');
-    await pressButton('Test key');
+describe('a replaced key whose last keychain write fails', () => {
+  async function saveWithFailedConfirmation() {
+    const app = await openSavedCardEditor(savedRelay);
+    jest
+      .spyOn(app.keychain, 'setApiKey')
+      .mockImplementationOnce(async (cardId, entry) =>
+        app.keychain.entries.set(cardId, entry),
+      )
+      .mockRejectedValueOnce(new Error('Keychain is locked'));
+    await enterText('Name', 'Renamed');
+    await pressButton('Replace key');
+    await enterText('API key', TEST_API_KEYS.lowBalance);
+    await pressButton('Save');
+    return app;
+  }
 
-    expect(screen.getByText('Enter a key to test')).toBeOnTheScreen();
+  test('is reported as the only change that was not saved', async () => {
+    const { storage } = await saveWithFailedConfirmation();
+
+    expect(
+      screen.getByText(/^Your other changes were saved/),
+    ).toBeOnTheScreen();
+    expect(readRecords(storage, 'cards')[0].name).toBe('Renamed');
+    expect(readRecords(storage, 'credentials')[0].hasKey).toBe(false);
   });
 
-  test.each([
-    [TEST_API_KEYS.valid, 'Works · CN¥86.40 left'],
-    [TEST_API_KEYS.wrong, /^Key rejected\./],
-    [TEST_API_KEYS.rateLimited, /^Too many requests/],
-  ])('with %s reports %s until the key changes', async (apiKey, message) => {
-    await openNewCardEditor('DeepSeek');
-    await enterText('API key', apiKey);
-    await pressButton('Test key');
-    expect(screen.getByText(message)).toBeOnTheScreen();
-
-    await enterText('API key', `${apiKey}2`);
-
-    expect(screen.queryByText(message)).toBeNull();
-  });
-
-  test('ignores a reply that arrives after the key changed', async () => {
-    let rejectRequest;
-    const fetch = () => new Promise((_, reject) => (rejectRequest = reject));
-    await openNewCardEditor('DeepSeek', { fetch });
-    await enterText('API key', TEST_API_KEYS.wrong);
-    await pressButton('Test key');
-    await enterText('API key', TEST_API_KEYS.valid);
-
-    await act(async () => rejectRequest(new TypeError('Network failure')));
-
-    expect(screen.queryByText(/couldn't be reached/)).toBeNull();
-  });
-
-  test('just before Save leaves a new-api card with its balance', async () => {
-    await openNewCardEditor(RELAY);
-    await enterText('Base URL', MOCK_URLS.newApi);
-    await enterText('API key', TEST_API_KEYS.valid);
-    await pressButton('Test key');
+  test('is stored by the next Save', async () => {
+    await saveWithFailedConfirmation();
+    await pressButton('OK');
     await pressButton('Save');
 
-    expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
-    expect(screen.getAllByText(/\$31\.20/)).not.toEqual([]);
+    expect(screen.getAllByText(/\$4\.10/)).not.toEqual([]);
   });
 });
 

@@ -84,6 +84,26 @@ describe('plan', () => {
     expect(readRecords(storage, 'plans')[0].currency).toBe('EUR');
   });
 
+  test('a price in another currency is neither previewed nor saved', async () => {
+    const { storage } = await openSavedCardEditor({
+      plan: { monthlyPrice: 10 },
+    });
+    await enterText('Monthly price', '¥99');
+    await pressButton('Save');
+
+    expect(screen.getByText('Not in the selected currency')).toBeOnTheScreen();
+    expect(screen.queryByText(/\$99/)).toBeNull();
+    expect(readRecords(storage, 'plans')[0].monthlyPrice).toBe(10);
+  });
+
+  test('selecting the currency of the price clears its error', async () => {
+    await openNewCardEditor('Claude');
+    await enterText('Monthly price', '¥99');
+    await chooseOption('Currency', /^CNY/);
+
+    expect(screen.queryByText('Not in the selected currency')).toBeNull();
+  });
+
   test('a price without a renewal day is not saved', async () => {
     const { storage } = await openNewCardEditor('Claude');
     await enterText('Monthly price', '20');

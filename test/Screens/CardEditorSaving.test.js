@@ -31,6 +31,16 @@ describe('Save', () => {
     expect(queryButton(/^Renamed,/)).toBeOnTheScreen();
   });
 
+  test('keeps a name of 40 emoji across a restart', async () => {
+    const name = '🚀'.repeat(40);
+    const { restartApp } = await openNewCardEditor('Claude');
+    await enterText('Name', name);
+    await pressButton('Save');
+    await restartApp();
+
+    expect(screen.getByText(name)).toBeOnTheScreen();
+  });
+
   test('tapped twice creates one card', async () => {
     const { storage } = await openNewCardEditor('Claude');
     const saveButton = queryButton('Save');
@@ -155,6 +165,20 @@ describe('Delete', () => {
 
     expect(screen.getByRole('heading', { name: 'Renewals' })).toBeOnTheScreen();
     expect(queryButton(/^Claude,/)).toBeNull();
+  });
+
+  test('of a hidden card returns to Settings', async () => {
+    await renderApp({
+      services: [buildService({ name: 'Old', isVisible: false })],
+    });
+    await pressButton('Settings');
+    await pressButton(/^Old/);
+    await pressButton('Edit');
+    await pressButton('Delete card');
+    await pressButton('Delete');
+
+    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    expect(queryButton(/^Old/)).toBeNull();
   });
 
   test('reports a failed write and keeps the card and its key', async () => {

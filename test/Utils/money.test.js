@@ -3,6 +3,7 @@ import {
   formatMoney,
   getPriceError,
   getRateError,
+  hasCurrencyMismatch,
   parsePrice,
   parseRate,
 } from '../../src/Utils/money';
@@ -64,11 +65,36 @@ describe('prices', () => {
     ['1.29,999', 'format'],
     ['19 99', 'format'],
     ['10-20', 'format'],
-    ['$200/year', 'format'],
+    ['$200/year', 'period'],
+    ['200 per yr', 'period'],
+    ['1999元/年', 'period'],
+    ['$60/3 months', 'format'],
     ['Infinity', 'format'],
   ])('rejects %j as %s', (text, expected) => {
     expect(parsePrice(text)).toBeNull();
     expect(getPriceError(text)).toBe(expected);
+  });
+
+  test.each([
+    ['20', 'EUR', false],
+    ['$20', 'USD', false],
+    ['$20', 'CAD', false],
+    ['$20', 'MXN', false],
+    ['￥99', 'CNY', false],
+    ['¥99', 'JPY', false],
+    ['99元/月', 'CNY', false],
+    ['krw 9000', 'KRW', false],
+    ['99 zł', 'PLN', false],
+    ['$20 USD', 'USD', false],
+    ['¥99', 'USD', true],
+    ['€20', 'USD', true],
+    ['$20', 'CNY', true],
+    ['US$20', 'CAD', true],
+    ['CN¥99', 'JPY', true],
+    ['20美元', 'CNY', true],
+    ['$20 CAD', 'USD', true],
+  ])('%j in %s has a currency mismatch: %p', (text, currency, expected) => {
+    expect(hasCurrencyMismatch(text, currency)).toBe(expected);
   });
 
   test('parses every price that formatMoney produces', () => {

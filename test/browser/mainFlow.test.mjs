@@ -87,11 +87,18 @@ test('the return key moves through the inputs that the card has', async () => {
   );
 });
 
-test('"Add API key" opens the editor at the key input', async () => {
-  const { page, errors } = await openDeepSeekEditor();
-  await pressButton(page, 'Save');
-  await pressButton(page, /^Add API key$/);
+for (const [buttonLabel, inputLabel] of [
+  ['Add plan', 'Monthly price'],
+  ['Add API key', 'API key'],
+  ['Add endpoint', 'Endpoint URL'],
+]) {
+  test(`"${buttonLabel}" opens the editor at "${inputLabel}"`, async () => {
+    const { page, errors } = await openDeepSeekEditor();
+    await getInput(page, 'Endpoint URL').fill('');
+    await pressButton(page, 'Save');
+    await pressButton(page, new RegExp(`^${buttonLabel}$`));
 
-  await waitUntilUncovered(page, getInput(page, 'API key'));
-  assert.deepEqual(errors, []);
-});
+    await waitUntilUncovered(page, getInput(page, inputLabel));
+    assert.deepEqual(errors, []);
+  });
+}

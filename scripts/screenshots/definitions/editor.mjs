@@ -89,6 +89,18 @@ export default [
     [...editRelay, fillBaseUrl('http://other.example.com')],
     FULL,
   ),
+  defineScreenshot('key-replaced', [
+    ...editRelay,
+    press('editor.credentials.keyActions.replace'),
+    fillKey('sk-test-valid'),
+    testKey,
+    waitForText(/^Works/),
+  ]),
+  defineScreenshot('currency-mismatch', [
+    ...editRelay,
+    fill('editor.plan.price', '€20'),
+    save,
+  ]),
   defineScreenshot('key-removed', [
     ...editRelay,
     press('editor.credentials.keyActions.remove'),

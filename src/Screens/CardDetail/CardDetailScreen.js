@@ -6,6 +6,7 @@ import ScreenLayout from '../../Components/ScreenLayout';
 import { useService } from '../../Hooks/useService';
 import { useSubscription } from '../../Hooks/useSubscription';
 import { Route } from '../../Navigations/routes';
+import { supportsBalance } from '../../Utils/baseUrl';
 import { getCardPalette } from '../../Utils/color';
 import BalancePanel from './Balance/BalancePanel';
 import ConnectionPanel from './ConnectionPanel';
@@ -33,14 +34,16 @@ function CardDetailScreen({ navigation, route }) {
   const isHeadlineFixed =
     height / PixelRatio.getFontScale() >= MIN_HEIGHT_FOR_FIXED_HEADLINE;
   const canHaveResults = Boolean(checkConfig.endpointUrl || latestResult);
-  const openEditor = () => navigation.navigate(Route.CARD_EDITOR, { cardId });
-  const openKeyEditor = () =>
-    navigation.navigate(Route.CARD_EDITOR, { cardId, focus: 'apiKey' });
+  const openEditor = focus =>
+    navigation.navigate(Route.CARD_EDITOR, { cardId, focus });
+  const planPanel = (
+    <PlanPanel plan={plan} onAddPlan={() => openEditor('plan')} />
+  );
+  // A prepaid card has no plan, so its balance comes before the empty plan panel.
+  const isPrepaid = !plan && supportsBalance(card.providerKind);
 
   return (
-    // A tapped reminder can replace cardId on the open screen; key resets its state.
     <ScreenLayout
-      key={cardId}
       header={
         <ScreenHeader
           title={card.name}
@@ -48,7 +51,7 @@ function CardDetailScreen({ navigation, route }) {
           action={{
             icon: 'edit',
             label: t('cardDetail.edit'),
-            onPress: openEditor,
+            onPress: () => openEditor(),
           }}
         >
           {isHeadlineFixed && <Headline service={service} />}
@@ -56,11 +59,18 @@ function CardDetailScreen({ navigation, route }) {
       }
     >
       {!isHeadlineFixed && <Headline service={service} isStandalone />}
-      <PlanPanel plan={plan} onAddPlan={openEditor} />
-      <BalancePanel service={service} onEditKey={openKeyEditor} />
+      {!isPrepaid && planPanel}
+      <BalancePanel
+        service={service}
+        onEditKey={() => openEditor('credentials')}
+      />
+      {isPrepaid && planPanel}
       {canHaveResults &&
         (isSubscriber ? <LatencyPanel card={card} /> : <LockedLatencyPanel />)}
-      <ConnectionPanel service={service} onAddEndpoint={openEditor} />
+      <ConnectionPanel
+        service={service}
+        onAddEndpoint={() => openEditor('check')}
+      />
     </ScreenLayout>
   );
 }

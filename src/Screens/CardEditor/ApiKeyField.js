@@ -1,20 +1,16 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import Button from '../../Components/Button';
-import FormField from '../../Components/FormField';
-import Notice from '../../Components/Notice';
-import { spacing } from '../../theme';
 import { isKeyOriginChanged, KeyAction } from '../../Utils/cardFormSchema';
 import ApiKeyInput from './ApiKeyInput';
+import ApiKeyTest from './ApiKeyTest';
+import SavedApiKey from './SavedApiKey';
 
-/** The buttons that each state offers for the saved key. */
+/** The action that each state offers beside Test key. */
 const STATE_ACTIONS = {
-  new: [],
-  saved: [KeyAction.REPLACE, KeyAction.REMOVE],
-  replacing: [KeyAction.KEEP],
-  removing: [KeyAction.KEEP],
-  originChanged: [KeyAction.REMOVE],
+  replacing: KeyAction.KEEP,
+  removing: KeyAction.KEEP,
+  originChanged: KeyAction.REMOVE,
 };
 
 function getKeyState([apiKey, keyAction, baseUrl], context) {
@@ -30,7 +26,7 @@ function getKeyState([apiKey, keyAction, baseUrl], context) {
   return keyAction === KeyAction.KEEP && apiKey === '' ? 'saved' : 'replacing';
 }
 
-/** The key input, or the state of the saved key, which is never read back. */
+/** The key input or the saved key, and the actions on it. */
 function ApiKeyField({ context }) {
   const { t } = useTranslation();
   const { clearErrors, setValue } = useFormContext();
@@ -43,37 +39,33 @@ function ApiKeyField({ context }) {
     clearErrors('apiKey');
   }
 
-  const message = t(`editor.credentials.keyStates.${keyState}`);
+  const hint = t(`editor.credentials.keyStates.${keyState}`);
+  const stateAction = STATE_ACTIONS[keyState];
   return (
     <>
       {keyState === 'saved' ? (
-        <FormField label={t('editor.credentials.apiKey')}>
-          <Notice icon="lock" message={message} />
-        </FormField>
+        <SavedApiKey
+          hint={hint}
+          onReplace={() => applyAction(KeyAction.REPLACE)}
+          onRemove={() => applyAction(KeyAction.REMOVE)}
+        />
       ) : (
-        <ApiKeyInput hint={message} />
+        <ApiKeyInput hint={hint} />
       )}
-      {keyState !== 'new' && (
-        <View style={styles.actions}>
-          {STATE_ACTIONS[keyState].map(keyAction => (
-            <Button
-              key={keyAction}
-              isCompact
-              variant={
-                keyAction === KeyAction.REMOVE ? 'destructive' : 'secondary'
-              }
-              label={t(`editor.credentials.keyActions.${keyAction}`)}
-              onPress={() => applyAction(keyAction)}
-            />
-          ))}
-        </View>
-      )}
+      <ApiKeyTest context={context}>
+        {stateAction && (
+          <Button
+            isCompact
+            variant={
+              stateAction === KeyAction.REMOVE ? 'destructiveText' : 'text'
+            }
+            label={t(`editor.credentials.keyActions.${stateAction}`)}
+            onPress={() => applyAction(stateAction)}
+          />
+        )}
+      </ApiKeyTest>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});
 
 export default ApiKeyField;

@@ -7,7 +7,8 @@ import { spacing } from '../../theme';
 import { toApiKey, toCredential } from '../../Utils/cardFormValues';
 import ApiKeyTestResult from './ApiKeyTestResult';
 
-function ApiKeyTest({ context }) {
+/** The Test key button and its result. `children` follow the button in its row. */
+function ApiKeyTest({ context, children }) {
   const { t } = useTranslation();
   const { setError, trigger } = useFormContext();
   const [apiKey, keyAction, baseUrl, allowsInsecureHttp] = useWatch({
@@ -42,6 +43,7 @@ function ApiKeyTest({ context }) {
         isBusy={isTesting}
         onPress={handlePress}
       />
+      {children}
       {reading && (
         <ApiKeyTestResult reading={reading} providerKind={providerKind} />
       )}

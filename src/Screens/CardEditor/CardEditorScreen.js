@@ -20,16 +20,15 @@ function CardEditorScreen({ route }) {
   const cardForm = useCardForm(route.params);
   const { form, context } = cardForm;
   const { scrollRef, contentRef, fieldNavigation } = useFieldNavigation();
-  const { dialogProps, isBusy, handleSave, handleDelete } = useEditorActions(
-    cardForm,
-    fieldNavigation.scrollToFirstError,
-  );
-  const isScrollPending = useRef(route.params.focus === 'apiKey');
+  const { dialogProps, isSaving, isDeleting, handleSave, handleDelete } =
+    useEditorActions(cardForm, fieldNavigation.scrollToFirstError);
+  // The section to open at: 'plan', 'credentials' or 'check'.
+  const pendingSection = useRef(route.params.focus);
 
   function handleContentLayout() {
-    if (isScrollPending.current) {
-      isScrollPending.current = false;
-      fieldNavigation.scrollToField('credentials');
+    if (pendingSection.current) {
+      fieldNavigation.scrollToField(pendingSection.current);
+      pendingSection.current = null;
     }
   }
 
@@ -42,7 +41,11 @@ function CardEditorScreen({ route }) {
         />
       }
       footer={
-        <Button label={t('common.save')} isBusy={isBusy} onPress={handleSave} />
+        <Button
+          label={t('common.save')}
+          isBusy={isSaving}
+          onPress={handleSave}
+        />
       }
     >
       <View
@@ -62,6 +65,7 @@ function CardEditorScreen({ route }) {
           variant="destructiveText"
           icon="delete-outline"
           label={t('editor.deleteCard')}
+          isBusy={isDeleting}
           onPress={handleDelete}
           style={styles.deleteButton}
         />

@@ -4,6 +4,7 @@ import AppearanceSection from './AppearanceSection';
 import CardPreview from './CardPreview';
 import CheckSection from './CheckSection';
 import CredentialsSection from './CredentialsSection';
+import FieldContainer from './FieldContainer';
 import PlanSection from './PlanSection';
 
 function EditorSections({ context }) {
@@ -11,11 +12,17 @@ function EditorSections({ context }) {
     <>
       <CardPreview context={context} />
       <AppearanceSection />
-      <PlanSection providerId={context.providerId} />
+      <FieldContainer name="plan">
+        <PlanSection providerId={context.providerId} />
+      </FieldContainer>
       {supportsBalance(context.providerKind) && (
-        <CredentialsSection context={context} />
+        <FieldContainer name="credentials">
+          <CredentialsSection context={context} />
+        </FieldContainer>
       )}
-      <CheckSection />
+      <FieldContainer name="check">
+        <CheckSection />
+      </FieldContainer>
     </>
   );
 }

@@ -3,8 +3,8 @@ import { PixelRatio, View } from 'react-native';
 import { FieldNavigationContext } from './useFieldNavigation';
 
 /**
- * The scroll target for the field `name`. In a FieldRow, `width` is its least
- * width at the normal text size, and its share of the spare width.
+ * The scroll target for the field or section `name`. In a FieldRow, `width` is
+ * its minimum width at the normal text size, and its share of the spare width.
  */
 function FieldContainer({ name, width, children }) {
   const { registerContainer } = useContext(FieldNavigationContext);

@@ -22,7 +22,8 @@ export function useEditorActions(cardForm, onInvalid) {
   const { requestConfirmation, dialogProps } = useConfirmDialog();
   const { isDirty, isSubmitting } = form.formState;
   // State changes too late to stop the second tap of a double tap.
-  const isSaving = useRef(false);
+  const isWriting = useRef(false);
+  const [isDeleting, setIsDeleting] = useState(false);
   const [exitAction, setExitAction] = useState(null);
 
   function showDialog(name, options) {
@@ -33,10 +34,10 @@ export function useEditorActions(cardForm, onInvalid) {
   }
 
   usePreventRemove(
-    (isDirty || isSubmitting) && !exitAction,
+    (isDirty || isSubmitting || isDeleting) && !exitAction,
     async ({ data }) => {
       const options = { icon: 'edit-off', isDestructive: true };
-      if (!isSaving.current && (await showDialog('discard', options))) {
+      if (!isWriting.current && (await showDialog('discard', options))) {
         navigation.dispatch(data.action);
       }
     },
@@ -49,11 +50,19 @@ export function useEditorActions(cardForm, onInvalid) {
     }
   }, [exitAction, navigation]);
 
+  function showErrorDialog(name, options) {
+    showDialog(name, {
+      icon: 'error-outline',
+      isDestructive: true,
+      ...options,
+    });
+  }
+
   async function showSaveFailure(error) {
-    if (error !== 'card_limit') {
-      showDialog('saveFailed', {
-        icon: 'error-outline',
-        isDestructive: true,
+    if (error === 'key_not_stored') {
+      showErrorDialog('keyNotStored');
+    } else if (error !== 'card_limit') {
+      showErrorDialog('saveFailed', {
         message: t([`editor.saveErrors.${error}`, 'common.saveFailed']),
       });
     } else if (await showDialog('cardLimit', { icon: 'workspace-premium' })) {
@@ -64,7 +73,7 @@ export function useEditorActions(cardForm, onInvalid) {
   async function saveValidValues(values) {
     const { cardId, error } = await saveValues(values);
     if (error) {
-      isSaving.current = false;
+      isWriting.current = false;
       showSaveFailure(error);
     } else if (context.cardId) {
       setExitAction(StackActions.popTo(Route.CARD_DETAIL, { cardId }));
@@ -76,15 +85,15 @@ export function useEditorActions(cardForm, onInvalid) {
   }
 
   function handleInvalid(errors) {
-    isSaving.current = false;
+    isWriting.current = false;
     onInvalid(errors);
   }
 
   function handleSave() {
-    if (isSaving.current) {
+    if (isWriting.current) {
       return;
     }
-    isSaving.current = true;
+    isWriting.current = true;
     Keyboard.dismiss();
     form.handleSubmit(saveValidValues, handleInvalid)();
   }
@@ -95,16 +104,16 @@ export function useEditorActions(cardForm, onInvalid) {
       isDestructive: true,
       title: t('editor.deleteTitle', { name: savedName }),
     });
-    if (!isConfirmed) {
+    if (!isConfirmed || isWriting.current) {
       return;
     }
+    isWriting.current = true;
+    setIsDeleting(true);
     const { error } = await deleteSavedCard();
     if (error) {
-      showDialog('deleteFailed', {
-        icon: 'error-outline',
-        isDestructive: true,
-        message: t('common.saveFailed'),
-      });
+      isWriting.current = false;
+      setIsDeleting(false);
+      showErrorDialog('deleteFailed', { message: t('common.saveFailed') });
       return;
     }
     const otherRoutes = navigation
@@ -115,7 +124,8 @@ export function useEditorActions(cardForm, onInvalid) {
 
   return {
     dialogProps,
-    isBusy: isSubmitting || exitAction !== null,
+    isSaving: isSubmitting || (exitAction !== null && !isDeleting),
+    isDeleting,
     handleSave,
     handleDelete,
   };

@@ -40,9 +40,10 @@ export default {
     showKey: 'Show key',
     hideKey: 'Hide key',
     pasteKey: 'Paste key',
+    saved: 'Key saved',
     keyStates: {
       new: "Kept in this phone's keychain and sent only to this service.",
-      saved: "Saved in this phone's keychain",
+      saved: "Kept in this phone's keychain and never shown again.",
       replacing: 'The saved key stays until you save a new one.',
       removing: 'The saved key will be removed when you save.',
       originChanged:
@@ -82,6 +83,8 @@ export default {
     price: {
       negative: "The price can't be negative",
       format: 'Enter a number, such as 19.99',
+      currency: 'Not in the selected currency',
+      period: 'Enter the price per month',
       decimals: 'Use at most 2 decimals',
       too_large: 'Enter at most 99,999.99',
     },
@@ -109,6 +112,7 @@ export default {
     threshold: {
       negative: "The amount can't be negative",
       format: 'Enter a number, such as 5',
+      currency: "Leave out the currency. The balance's own is used.",
       decimals: 'Use at most 2 decimals',
       too_large: 'Enter at most 999,999,999',
     },
@@ -118,7 +122,7 @@ export default {
   },
   saveErrors: {
     keychain:
-      "The key couldn't be stored in this phone's keychain, so nothing was changed. Unlock the phone and try again.",
+      "The key couldn't be stored in this phone's keychain. Unlock the phone and try again.",
     card_missing: 'This card has been deleted.',
     invalid_data:
       "One of the values can't be stored. Check the form and try again.",
@@ -144,6 +148,11 @@ export default {
     },
     saveFailed: {
       title: "The card wasn't saved",
+    },
+    keyNotStored: {
+      title: "The new key wasn't saved",
+      message:
+        "Your other changes were saved, but this phone's keychain didn't store the key, so the card has none. Unlock the phone and save again.",
     },
     deleteFailed: {
       title: "The card wasn't deleted",

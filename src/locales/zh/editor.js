@@ -40,9 +40,10 @@ export default {
     showKey: '显示密钥',
     hideKey: '隐藏密钥',
     pasteKey: '粘贴密钥',
+    saved: '密钥已保存',
     keyStates: {
       new: '仅保存在本机钥匙串中，只会发送给此服务。',
-      saved: '已保存在本机钥匙串中',
+      saved: '仅保存在本机钥匙串中，不会再次显示。',
       replacing: '保存新密钥之前，原密钥保持不变。',
       removing: '保存后将移除原密钥。',
       originChanged: '原密钥属于之前的地址，请输入此地址的密钥。',
@@ -79,6 +80,8 @@ export default {
     price: {
       negative: '价格不能为负数',
       format: '请输入数字，如 19.99',
+      currency: '与所选货币不符',
+      period: '请输入每月的价格',
       decimals: '最多两位小数',
       too_large: '不能超过 99,999.99',
     },
@@ -105,6 +108,7 @@ export default {
     threshold: {
       negative: '金额不能为负数',
       format: '请输入数字，如 5',
+      currency: '请去掉货币符号，金额以余额的货币计',
       decimals: '最多两位小数',
       too_large: '不能超过 999,999,999',
     },
@@ -113,7 +117,7 @@ export default {
     },
   },
   saveErrors: {
-    keychain: '无法将密钥存入本机钥匙串，未做任何更改。请解锁手机后重试。',
+    keychain: '无法将密钥存入本机钥匙串。请解锁手机后重试。',
     card_missing: '此卡片已被删除。',
     invalid_data: '有一项内容无法保存，请检查后重试。',
   },
@@ -137,6 +141,11 @@ export default {
     },
     saveFailed: {
       title: '卡片未保存',
+    },
+    keyNotStored: {
+      title: '新密钥未保存',
+      message:
+        '其他更改已保存，但密钥未能存入本机钥匙串，此卡片目前没有密钥。请解锁手机后再次保存。',
     },
     deleteFailed: {
       title: '卡片未删除',

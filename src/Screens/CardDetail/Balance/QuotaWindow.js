@@ -51,7 +51,7 @@ function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
         />
       )}
       {hasAmounts && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.amounts}>
           {t('cardDetail.window.amounts', {
             remaining: formatAmount(remaining, currency),
             limit: formatAmount(limit, currency),
@@ -64,6 +64,7 @@ function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
 
 const styles = StyleSheet.create({
   window: { gap: spacing.xs },
+  amounts: { marginBottom: spacing.xs },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
