@@ -1,3 +1,67 @@
+// The grid ignores a drag until it has measured its items.
+const GRID_MEASUREMENT_MS = 1500;
+const LONG_PRESS_MS = 800;
+
+const failWrites = page =>
+  page.evaluate(() => window.preview.dependencies.storage.failOn('setMany'));
+
+async function hideAllCards(page, t) {
+  await page.evaluate(async () => {
+    const { storage } = window.preview.dependencies;
+    const cards = JSON.parse(await storage.getItem('cards'));
+    const hiddenCards = cards.map(card => ({ ...card, isVisible: false }));
+    await storage.setItem('cards', JSON.stringify(hiddenCards));
+  });
+  await page.reload();
+  await page.getByText(t('dashboard.allHidden.title')).waitFor();
+}
+
+async function startStalledRefresh(page) {
+  // A routed request that is never answered stays pending.
+  await page.route('**', () => {});
+  await page.evaluate(() => {
+    window.preview.pullToRefresh();
+  });
+}
+
+async function dragSecondCardUp(page) {
+  const card = page.getByRole('button', { name: /^Team relay,/ });
+  await page.waitForTimeout(GRID_MEASUREMENT_MS);
+  const { x, y, width, height } = await card.boundingBox();
+  await card.hover();
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+  await page.mouse.move(x + width / 2, y - height / 4, { steps: 20 });
+}
+
+async function failReorder(page, t) {
+  await dragSecondCardUp(page);
+  await failWrites(page);
+  await page.mouse.up();
+  await page.getByText(t('dashboard.reorderFailed')).waitFor();
+}
+
+async function failBackgroundWrite(page, t) {
+  await failWrites(page);
+  await page.evaluate(() => window.preview.pullToRefresh());
+  await page.getByText(t('dashboard.storage.write_failed.title')).waitFor();
+}
+
+async function injectRenderError(page, t) {
+  await page.evaluate(() => {
+    // React logs the caught error, which would fail the capture.
+    console.error = () => {};
+    window.preview.dependencies.exchangeRates.getRates = () => {
+      throw new Error('Injected failure in getRates');
+    };
+  });
+  await page
+    .getByRole('button', { name: t('renewals.title'), exact: true })
+    .click();
+}
+
+const IDLE = 'scenario=populated&settings={"refreshOnOpen":false}';
+
 export default [
   { name: 'dashboard', query: 'scenario=populated', isMain: true },
   { name: 'dashboard-empty', query: 'scenario=empty', isMain: true },
@@ -12,6 +76,17 @@ export default [
     isFullLength: true,
   },
   { name: 'dashboard-many', query: 'scenario=many', isFullLength: true },
+  { name: 'dashboard-all-hidden', query: IDLE, steps: hideAllCards },
+  {
+    name: 'dashboard-missing-rate',
+    query: 'scenario=free&settings={"homeCurrency":"EUR"}',
+    isMain: true,
+  },
+  { name: 'dashboard-refreshing', query: IDLE, steps: startStalledRefresh },
+  { name: 'dashboard-lifted-card', query: IDLE, steps: dragSecondCardUp },
+  { name: 'dashboard-reorder-failed', query: IDLE, steps: failReorder },
+  { name: 'dashboard-write-failed', query: IDLE, steps: failBackgroundWrite },
+  { name: 'dashboard-render-error', query: IDLE, steps: injectRenderError },
   { name: 'dashboard-corrupt-data', query: 'scenario=corrupt-data' },
   { name: 'launch-read-failure', query: 'scenario=read-failure' },
   { name: 'launch-newer-version', query: 'scenario=newer-version' },
