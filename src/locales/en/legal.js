@@ -14,7 +14,7 @@ export default {
       },
       network: {
         title: 'Who the app contacts',
-        body: 'Meterdeck contacts the addresses on your cards, and DeepSeek if you add it, when you refresh, test a key or run a check. With Refresh when opened on, it does so on opening and when the network returns too. It also asks your app store about your subscription. It contacts nobody else. Those services see your IP address, and their own privacy policies apply.',
+        body: 'Meterdeck contacts the addresses on your cards, and DeepSeek if you add it, when you refresh, test a key or run a check. Unless you turn off “Refresh when opened”, it also does so when it opens and when the network returns. It asks your app store about your subscription. It contacts nobody else. Those services see your IP address, and their own privacy policies apply.',
       },
       purchases: {
         title: 'Purchases',

@@ -54,6 +54,6 @@ export default {
   },
   licenses: {
     title: '开源许可',
-    introduction: 'Meterdeck 使用了以下作品。点按名称可查看其许可证。',
+    introduction: 'Meterdeck 使用了以下作品，点按可查看许可证。',
   },
 };
