@@ -12,7 +12,7 @@ export function useBalanceRefresh(cardId) {
   const snapshot = useSelector(state => selectSnapshot(state, cardId));
   const [lastRefresh, setLastRefresh] = useState({ reading: null });
 
-  async function refresh() {
+  async function startRefresh() {
     setLastRefresh({ reading: null });
     const reading = await dispatch(refreshBalance(cardId));
     setLastRefresh({ reading, snapshot: selectSnapshot(getState(), cardId) });
@@ -20,6 +20,6 @@ export function useBalanceRefresh(cardId) {
 
   return {
     lastReading: lastRefresh.snapshot === snapshot ? lastRefresh.reading : null,
-    refresh,
+    startRefresh,
   };
 }

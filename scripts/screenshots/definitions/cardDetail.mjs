@@ -99,7 +99,7 @@ const EXTREME_CARD_NAMES = {
 };
 
 const openDeepSeek = openCard('DeepSeek');
-const refresh = pressControl('button', 'cardDetail.balance.refresh');
+const pressRefresh = pressControl('button', 'cardDetail.balance.refresh');
 
 export default [
   defineScreenshot('top', 'populated', [openDeepSeek], {
@@ -123,15 +123,15 @@ export default [
   defineScreenshot('balance-skipped', 'relays', [
     copyUnlimitedKey,
     openCard('Unlimited'),
-    refresh,
+    pressRefresh,
     pressControl('button', 'common.back'),
     openCard('new-api'),
-    refresh,
+    pressRefresh,
   ]),
   defineScreenshot('balance-keychain-locked', 'relays', [
     lockKeychain,
     openCard('new-api'),
-    refresh,
+    pressRefresh,
   ]),
   defineScreenshot('extreme-amounts', 'extremes', [openCard('Worldwide')], {
     isMain: true,

@@ -1,11 +1,11 @@
 // A step is (page, t) => Promise; its string arguments are translation keys.
-const press = key => (page, t) =>
+const pressButton = key => (page, t) =>
   page
     .getByRole('button', { name: new RegExp(`^${t(key)}(,|$)`) })
     .last()
     .click();
 
-const fill = (key, text) => (page, t) =>
+const fillInput = (key, text) => (page, t) =>
   page.getByLabel(t(key), { exact: true }).fill(text);
 
 const waitForText = pattern => page => page.getByText(pattern).waitFor();
@@ -24,15 +24,18 @@ const lapseSubscription = page =>
     window.preview.dependencies.billing.changeState('lapsed'),
   );
 
-const editCard = name => [openCard(name), press('cardDetail.edit')];
-const addCard = name => [press('dashboard.addService'), press(name)];
+const editCard = name => [openCard(name), pressButton('cardDetail.edit')];
+const addCard = name => [
+  pressButton('dashboard.addService'),
+  pressButton(name),
+];
 
 const editRelay = editCard('Team relay');
 const addDeepSeek = addCard('DeepSeek');
-const save = press('common.save');
-const testKey = press('editor.test.button');
-const fillKey = text => fill('editor.credentials.apiKey', text);
-const fillBaseUrl = text => fill('editor.credentials.baseUrl', text);
+const pressSave = pressButton('common.save');
+const testKey = pressButton('editor.test.button');
+const fillKey = text => fillInput('editor.credentials.apiKey', text);
+const fillBaseUrl = text => fillInput('editor.credentials.baseUrl', text);
 
 function defineScreenshot(name, steps, options) {
   return {
@@ -56,7 +59,7 @@ export default [
     'new-key-works',
     [
       ...addDeepSeek,
-      fill('editor.plan.price', '10'),
+      fillInput('editor.plan.price', '10'),
       fillKey('sk-test-valid'),
       testKey,
       waitForText(/· CN¥86.40/),
@@ -75,12 +78,12 @@ export default [
     'errors',
     [
       ...addCard('addService.relayTitle'),
-      fill('editor.appearance.name', ''),
-      fill('editor.plan.price', '1.299'),
+      fillInput('editor.appearance.name', ''),
+      fillInput('editor.plan.price', '1.299'),
       fillBaseUrl('ftp://relay.example.com'),
       fillKey('sk test'),
-      fill('editor.check.timeout', '90'),
-      save,
+      fillInput('editor.check.timeout', '90'),
+      pressSave,
     ],
     FULL,
   ),
@@ -91,19 +94,19 @@ export default [
   ),
   defineScreenshot('key-replaced', [
     ...editRelay,
-    press('editor.credentials.keyActions.replace'),
+    pressButton('editor.credentials.keyActions.replace'),
     fillKey('sk-test-valid'),
     testKey,
     waitForText(/^Works/),
   ]),
   defineScreenshot('currency-mismatch', [
     ...editRelay,
-    fill('editor.plan.price', '€20'),
-    save,
+    fillInput('editor.plan.price', '€20'),
+    pressSave,
   ]),
   defineScreenshot('key-removed', [
     ...editRelay,
-    press('editor.credentials.keyActions.remove'),
+    pressButton('editor.credentials.keyActions.remove'),
   ]),
   defineScreenshot('hidden-ips', editCard('Home relay'), {
     ...FULL,
@@ -115,47 +118,50 @@ export default [
   }),
   defineScreenshot(
     'sheet-icon',
-    [...editRelay, press('editor.appearance.icon')],
+    [...editRelay, pressButton('editor.appearance.icon')],
     MAIN,
   ),
   defineScreenshot(
     'sheet-color',
-    [...editRelay, press('editor.appearance.moreColors')],
+    [...editRelay, pressButton('editor.appearance.moreColors')],
     MAIN,
   ),
   defineScreenshot('sheet-preset', [
     ...editCard('Claude,'),
-    press('editor.plan.preset'),
+    pressButton('editor.plan.preset'),
   ]),
   defineScreenshot('sheet-currency', [
     ...editRelay,
-    press('editor.plan.currency'),
+    pressButton('editor.plan.currency'),
   ]),
   defineScreenshot(
     'sheet-day',
-    [...editRelay, press('editor.plan.renewalDay')],
+    [...editRelay, pressButton('editor.plan.renewalDay')],
     MAIN,
   ),
   defineScreenshot('dialog-discard', [
     ...addDeepSeek,
-    fill('editor.plan.price', '10'),
-    press('common.back'),
+    fillInput('editor.plan.price', '10'),
+    pressButton('common.back'),
   ]),
-  defineScreenshot('dialog-delete', [...editRelay, press('editor.deleteCard')]),
+  defineScreenshot('dialog-delete', [
+    ...editRelay,
+    pressButton('editor.deleteCard'),
+  ]),
   defineScreenshot('dialog-storage', [
     ...addDeepSeek,
     failOn('storage', 'setMany'),
-    save,
+    pressSave,
   ]),
   defineScreenshot('dialog-keychain', [
     ...addDeepSeek,
     fillKey('sk-test-valid'),
     failOn('keychain', 'setApiKey'),
-    save,
+    pressSave,
   ]),
   defineScreenshot('dialog-card-limit', [
     ...addDeepSeek,
     lapseSubscription,
-    save,
+    pressSave,
   ]),
 ];

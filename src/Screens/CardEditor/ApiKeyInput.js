@@ -34,7 +34,11 @@ function ApiKeyInput({ hint }) {
         <>
           <IconButton
             icon={isRevealed ? 'visibility-off' : 'visibility'}
-            label={t(`editor.credentials.${isRevealed ? 'hide' : 'show'}Key`)}
+            label={t(
+              isRevealed
+                ? 'editor.credentials.hideKey'
+                : 'editor.credentials.showKey',
+            )}
             onPress={() => setIsRevealed(!isRevealed)}
           />
           <IconButton

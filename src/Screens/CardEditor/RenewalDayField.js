@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import AppText from '../../Components/AppText';
 import BottomSheet from '../../Components/BottomSheet';
 import SelectField from '../../Components/SelectField';
@@ -8,6 +9,8 @@ import ChoiceGrid from './ChoiceGrid';
 import FieldContainer from './FieldContainer';
 import { useEditorField } from './useEditorField';
 
+// Seven 44 pt targets and the sheet's padding.
+const MIN_SEVEN_COLUMN_WIDTH = 342;
 const DAY_OPTIONS = Array.from({ length: MAX_RENEWAL_DAY }, (_, index) => ({
   value: index + 1,
   label: String(index + 1),
@@ -15,6 +18,7 @@ const DAY_OPTIONS = Array.from({ length: MAX_RENEWAL_DAY }, (_, index) => ({
 
 function RenewalDayField() {
   const { t } = useTranslation();
+  const { width } = useSafeAreaFrame();
   const { value, error, onChange } = useEditorField('renewalDay');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -39,7 +43,7 @@ function RenewalDayField() {
         <ChoiceGrid
           options={DAY_OPTIONS}
           value={value}
-          columnCount={7}
+          columnCount={width < MIN_SEVEN_COLUMN_WIDTH ? 6 : 7}
           renderOption={(day, colorToken) => (
             <AppText variant="label" color={colorToken}>
               {day}

@@ -54,7 +54,7 @@ export default {
       remove: '移除密钥',
     },
     threshold: '余额低于此数时提醒',
-    thresholdHint: '以余额的货币计。留空则在额度不足 10% 或不够用 3 天时提醒。',
+    thresholdHint: '以余额的货币计。留空则在不足 10% 或不够用 3 天时提醒。',
   },
   test: {
     button: '测试密钥',

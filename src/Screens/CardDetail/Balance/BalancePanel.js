@@ -19,7 +19,7 @@ function BalancePanel({ service, onEditKey }) {
   const isOnline = useIsOnline();
   const { card, credential, snapshot, isRefreshing } = service;
   const { amountText, caption, isLow, isStale } = useBalanceText(service);
-  const { lastReading, refresh } = useBalanceRefresh(card.id);
+  const { lastReading, startRefresh } = useBalanceRefresh(card.id);
 
   useAnnouncement(
     lastReading?.reason === null && amountText
@@ -80,7 +80,7 @@ function BalancePanel({ service, onEditKey }) {
         snapshot={snapshot}
         isBusy={isRefreshing}
         isDisabled={!isOnline}
-        onPress={refresh}
+        onPress={startRefresh}
       />
     </Panel>
   );
