@@ -26,10 +26,13 @@ function isRedirect(response, requestUrl) {
   if (type === 'opaqueredirect' || (status >= 300 && status < 400)) {
     return true;
   }
+  if (!url || url === requestUrl) {
+    return false;
+  }
   // React Native follows redirects regardless of the request's options and can
   // drop Authorization on the way, so a rejection then says nothing of the key.
   const requested = parseHttpUrl(requestUrl).url;
-  const final = parseHttpUrl(url || requestUrl).url;
+  const final = parseHttpUrl(url).url;
   return (
     final?.origin !== requested?.origin ||
     (final?.href !== requested?.href && isRejection(response))

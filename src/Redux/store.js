@@ -8,6 +8,9 @@ import { appStatusReducer } from './slices/appStatusSlice';
 import { recentResultsReducer } from './slices/recentResultsSlice';
 import { recordsReducer } from './slices/recordsSlice';
 
+// The longest delay between a batched action and its subscribers.
+const BATCH_INTERVAL_MS = 16;
+
 function createStore(dependencies, { records, recentResults, database }) {
   // The store's middleware needs these before the store exists.
   const dispatch = action => store.dispatch(action);
@@ -46,6 +49,10 @@ function createStore(dependencies, { records, recentResults, database }) {
         immutableCheck: false,
         serializableCheck: false,
       }).prepend(listener.middleware),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({
+        autoBatch: { type: 'timer', timeout: BATCH_INTERVAL_MS },
+      }),
   });
   persistence.reportCorruptData();
   return store;

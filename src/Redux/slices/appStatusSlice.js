@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { startOfDay } from 'date-fns/startOfDay';
+import { createBatchedReducer } from './batchedReducer';
 
 const getToday = () => startOfDay(Date.now()).getTime();
 
@@ -23,12 +24,14 @@ const appStatusSlice = createSlice({
         state.today = today;
       },
     },
-    taskStarted(state, { payload: { kind, cardId } }) {
-      state.runningTasks[kind][cardId] = true;
-    },
-    taskEnded(state, { payload: { kind, cardId } }) {
+    taskStarted: createBatchedReducer(
+      (state, { payload: { kind, cardId } }) => {
+        state.runningTasks[kind][cardId] = true;
+      },
+    ),
+    taskEnded: createBatchedReducer((state, { payload: { kind, cardId } }) => {
       delete state.runningTasks[kind][cardId];
-    },
+    }),
     corruptDataFound(state) {
       state.hasCorruptData = true;
     },

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { RECENT_RESULT_COUNT } from '../../Constants/limits';
+import { createBatchedReducer } from './batchedReducer';
 import { cardDeleted } from './recordsSlice';
 
 /** Each card's last results, newest first. The full history is in storage. */
@@ -7,10 +8,10 @@ const recentResultsSlice = createSlice({
   name: 'recentResults',
   initialState: {},
   reducers: {
-    resultRecorded(state, { payload: result }) {
+    resultRecorded: createBatchedReducer((state, { payload: result }) => {
       const results = [result, ...(state[result.cardId] ?? [])];
       state[result.cardId] = results.slice(0, RECENT_RESULT_COUNT);
-    },
+    }),
     // Appends, so a result recorded during the read stays first.
     olderResultsLoaded(state, { payload: { cardId, results } }) {
       state[cardId] ??= [];

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { CARD_KEYS } from '../../Storage/collections';
+import { createBatchedReducer } from './batchedReducer';
 
 function clearBalance(state, cardId) {
   delete state.balanceSnapshots[cardId];
@@ -48,7 +49,8 @@ const recordsSlice = createSlice({
       state.credentials[cardId].hasKey = false;
       clearBalance(state, cardId);
     },
-    balanceRefreshed(state, { payload: { snapshot, spendRecord, isQueued } }) {
+    balanceRefreshed: createBatchedReducer((state, { payload }) => {
+      const { snapshot, spendRecord, isQueued } = payload;
       const { cardId } = snapshot;
       state.balanceSnapshots[cardId] = snapshot;
       if (spendRecord) {
@@ -57,7 +59,7 @@ const recordsSlice = createSlice({
       if (!isQueued && state.tokenRouteRecords[cardId]) {
         state.tokenRouteRecords[cardId].queuedAt = null;
       }
-    },
+    }),
     tokenRouteRequested(state, { payload: { cardId, host, now } }) {
       const record = { cardId, host, requestedAt: now, queuedAt: null };
       state.tokenRouteRecords[cardId] = record;

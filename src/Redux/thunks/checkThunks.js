@@ -12,6 +12,7 @@ async function measureEndpoint(checkConfig, signal, extraArgument) {
   const { cardId, endpointUrl, method, timeoutMs } = checkConfig;
   const { url } = parseHttpUrl(endpointUrl);
   const host = url ? getHostname(url) : '';
+  const ip = isIpAddress(host) ? host : null;
 
   return limitRequest(host, async () => {
     if (signal.aborted) {
@@ -22,7 +23,6 @@ async function measureEndpoint(checkConfig, signal, extraArgument) {
       { endpointUrl, method, timeoutMs },
       { signal },
     );
-    const ip = isIpAddress(host) ? host : null;
     return { id: createUuid(), cardId, startedAt, ...measurement, host, ip };
   });
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Sortable from 'react-native-sortables';
 import ConfirmDialog from '../../Components/ConfirmDialog';
@@ -7,6 +7,9 @@ import { useReorderCards } from '../../Hooks/useReorderCards';
 import { spacing } from '../../theme';
 import DashboardCard, { DRAG_DELAY_MS } from './DashboardCard';
 
+// Fills a tablet's screen. The other cards mount after the first frame.
+const INITIAL_CARD_COUNT = 10;
+
 /** One group of cards that reorders by long-press and drag, or by accessibility action. */
 function CardGroup({ cardIds, scrollRef, onDraggingChange }) {
   const { t } = useTranslation();
@@ -14,6 +17,12 @@ function CardGroup({ cardIds, scrollRef, onDraggingChange }) {
   const { requestConfirmation, dialogProps } = useConfirmDialog();
   // The grid keeps the dropped order itself, so a failed save remounts it.
   const [failureCount, setFailureCount] = useState(0);
+  const mountedIds = useDeferredValue(
+    cardIds,
+    cardIds.length > INITIAL_CARD_COUNT
+      ? cardIds.slice(0, INITIAL_CARD_COUNT)
+      : cardIds,
+  );
 
   const saveOrder = useCallback(
     async orderedIds => {
@@ -47,7 +56,7 @@ function CardGroup({ cardIds, scrollRef, onDraggingChange }) {
     <>
       <Sortable.Grid
         key={failureCount}
-        data={cardIds}
+        data={mountedIds}
         renderItem={renderCard}
         columns={1}
         rowGap={spacing.md}
@@ -67,4 +76,4 @@ function CardGroup({ cardIds, scrollRef, onDraggingChange }) {
   );
 }
 
-export default CardGroup;
+export default memo(CardGroup);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import ServiceCard from '../../Components/ServiceCard/ServiceCard';
@@ -13,10 +13,9 @@ const MOVE_OFFSETS = { moveUp: -1, moveDown: 1 };
 // A long press starts a drag; handling it keeps the release from counting as a tap.
 const ignoreLongPress = () => {};
 
-function DashboardCard({ cardId, groupIds, onReorder }) {
+function MovableCard({ cardId, service, groupIds, onReorder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const service = useService(cardId);
   const index = groupIds.indexOf(cardId);
 
   const moveActions = Object.keys(MOVE_OFFSETS)
@@ -47,6 +46,15 @@ function DashboardCard({ cardId, groupIds, onReorder }) {
       onAccessibilityAction={handleMoveAction}
     />
   );
+}
+
+const MemoizedMovableCard = memo(MovableCard);
+
+function DashboardCard(props) {
+  // A deferred render yields to network events. An urgent one would delay them,
+  // and the delay would count in the times of other cards' checks.
+  const service = useDeferredValue(useService(props.cardId));
+  return <MemoizedMovableCard {...props} service={service} />;
 }
 
 export default memo(DashboardCard);

@@ -1,29 +1,26 @@
 import { useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCardGroups } from '../../Hooks/useCardGroups';
 import { useCardLimit } from '../../Hooks/useCardLimit';
-import { useRefreshAll } from '../../Hooks/useRefreshAll';
-import { useTheme } from '../../Hooks/useTheme';
 import { Route } from '../../Navigations/routes';
 import { contentColumn, spacing } from '../../theme';
 import AddButton, { ADD_BUTTON_CLEARANCE } from './AddButton';
 import AllHiddenState from './AllHiddenState';
 import CardGroup from './CardGroup';
 import DashboardHeader from './DashboardHeader';
+import DashboardRefreshControl from './DashboardRefreshControl';
 import FirstServiceState from './FirstServiceState';
 import StatusBanner from './StatusBanner';
 import StorageBanner from './StorageBanner';
 
 function DashboardScreen({ navigation }) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const scrollRef = useAnimatedRef();
   const [isDragging, setIsDragging] = useState(false);
   const { cardCount, canAddCard } = useCardLimit();
   const { favoriteIds, otherIds } = useCardGroups();
-  const { isRefreshing, refreshAll } = useRefreshAll();
   const hasCards = cardCount > 0;
   const hasVisibleCards = favoriteIds.length + otherIds.length > 0;
   // Android disables the pull gesture through `enabled`, iOS through `bounces`.
@@ -51,16 +48,7 @@ function DashboardScreen({ navigation }) {
               insets.bottom + (hasCards ? ADD_BUTTON_CLEARANCE : 0),
           },
         ]}
-        refreshControl={
-          <RefreshControl
-            enabled={canPull}
-            refreshing={isRefreshing}
-            onRefresh={refreshAll}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<DashboardRefreshControl enabled={canPull} />}
       >
         <StorageBanner />
         {hasCards ? <StatusBanner /> : <FirstServiceState onAdd={handleAdd} />}
