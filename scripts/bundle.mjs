@@ -26,6 +26,8 @@ function buildBundle(platform, bundlePath) {
     '--dev=false',
     // The native builds leave minification to Hermes.
     '--minify=false',
+    // As the native builds do: Metro's cache ignores babel.config.js.
+    '--reset-cache',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
