@@ -70,6 +70,8 @@ export async function capturePage(session, { definition, variant, path }) {
     }
     if (definition.isFullLength) {
       await expandViewport(page);
+      // A short viewport gains larger safe-area insets when it grows.
+      await expandViewport(page);
     }
     await page.screenshot({ path, animations: 'disabled', timeout: 60000 });
   } catch (error) {

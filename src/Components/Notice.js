@@ -28,7 +28,12 @@ function Notice({
   const fullText = title ? `${title} ${message}` : message;
   useAnnouncement(fullText);
 
-  const style = [styles.notice, { backgroundColor: colors[background] }];
+  // The neutral tint is too close to the screen background to show an edge.
+  const borderColor = colors[tone === 'neutral' ? 'border' : background];
+  const style = [
+    styles.notice,
+    { backgroundColor: colors[background], borderColor },
+  ];
   const content = (
     <>
       <Icon name={icon} size={20} color={foreground} />
@@ -61,6 +66,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
+    borderWidth: 1,
     borderRadius: radius.tile,
   },
   text: { flex: 1 },

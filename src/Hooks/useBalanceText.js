@@ -43,6 +43,9 @@ export function useBalanceText(service) {
     }),
     remainingFraction:
       summary.kind === 'limit' ? summary.remainingFraction : null,
+    otherAmountTexts: snapshot.otherBalances.map(({ total, currency }) =>
+      t('balance.otherBalance', { amount: formatAmount(total, currency) }),
+    ),
     forecast,
     isLow: isLowBalance({
       snapshot,

@@ -2,9 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { selectKeyOrigin } from '../Redux/savedApiKey';
-import { selectCard } from '../Redux/selectors';
 import { refreshBalance } from '../Redux/thunks/balanceThunks';
 import { deleteCard, saveCard } from '../Redux/thunks/cardThunks';
 import { cardFormSchema } from '../Utils/cardFormSchema';
@@ -26,7 +25,7 @@ const resolver = yupResolver(cardFormSchema);
  */
 export function useCardForm({ cardId = null, providerId, name }) {
   const { t } = useTranslation();
-  const { dispatch, getState } = useStore();
+  const dispatch = useDispatch();
   const { settings } = useSettings();
   const savedService = useService(cardId);
   const savedKeyOrigin = useSelector(state => selectKeyOrigin(state, cardId));
@@ -59,14 +58,9 @@ export function useCardForm({ cardId = null, providerId, name }) {
   async function saveValues(values) {
     const draft = toCardDraft(values, context);
     const outcome = await dispatch(saveCard(draft));
-    // saveCard stores the card when only the last write of a replaced key fails.
-    if (
-      outcome.error === 'keychain' &&
-      selectCard(getState(), cardId) !== savedService.card
-    ) {
+    if (outcome.error === 'key_not_stored') {
       // The refresh finds no usable key, so the card asks for one.
       dispatch(refreshBalance(cardId));
-      return { error: 'key_not_stored' };
     }
     if (!outcome.error && isAccountChanged(draft, savedService.credential)) {
       dispatch(refreshBalance(outcome.cardId));

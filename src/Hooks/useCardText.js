@@ -37,7 +37,7 @@ function getMainLines({ plan, checkConfig }, balance, t, formatters) {
 }
 
 /** The quota window that the headline belongs to, or the balances in other currencies. */
-function getBalanceNote({ snapshot }, t, formatters) {
+function getBalanceNote({ snapshot }, balance, t, formatters) {
   const limitWindow = snapshot.windows.find(
     ({ period }) => period === snapshot.limitPeriod,
   );
@@ -46,15 +46,10 @@ function getBalanceNote({ snapshot }, t, formatters) {
     t('balance.resets', {
       dateTime: formatters.formatDateTime(limitWindow.resetsAt),
     });
-  const otherAmounts = snapshot.otherBalances.map(({ total, currency }) =>
-    t('balance.otherBalance', {
-      amount: formatters.formatAmount(total, currency),
-    }),
-  );
   return [
     limitWindow && t(`balance.period.${limitWindow.period}`),
     resetText,
-    ...otherAmounts,
+    ...balance.otherAmountTexts,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -100,7 +95,8 @@ export function useCardText(service) {
   const { card, plan, latestResult } = service;
 
   const lines = getMainLines(service, balance, t, formatters);
-  const note = balance.amountText && getBalanceNote(service, t, formatters);
+  const note =
+    balance.amountText && getBalanceNote(service, balance, t, formatters);
   const flags = getFlags(service, balance, t, formatters);
   // The editor previews a plan before its renewal day is chosen.
   const renewalText = plan?.renewalDay && getRenewalText(plan, today, t);

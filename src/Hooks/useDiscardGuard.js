@@ -16,7 +16,7 @@ export function useDiscardGuard(
 
   function confirmDiscard() {
     return requestConfirmation({
-      ...t('editor.dialogs.discard', { returnObjects: true }),
+      ...t('common.discardDialog', { returnObjects: true }),
       icon: 'edit-off',
       isDestructive: true,
     });

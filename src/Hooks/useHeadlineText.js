@@ -46,11 +46,7 @@ export function useHeadlineText(service) {
       ? t('cardDetail.availableBalance')
       : capitalize(balance.caption),
     period && t(`balance.period.${period}`),
-    ...snapshot.otherBalances.map(other =>
-      t('balance.otherBalance', {
-        amount: formatAmount(other.total, other.currency),
-      }),
-    ),
+    ...balance.otherAmountTexts,
   ]
     .filter(Boolean)
     .join(' · ');

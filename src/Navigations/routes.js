@@ -1,7 +1,10 @@
 export const Route = {
   DASHBOARD: 'Dashboard',
   ADD_SERVICE: 'AddService',
-  /** Params: { providerId, name } for a new card, or { cardId, focus }. */
+  /**
+   * Params: { providerId, name } for a new card, or { cardId, focus }, where focus
+   * scrolls to 'plan', 'credentials' or 'check'.
+   */
   CARD_EDITOR: 'CardEditor',
   /** Params: { cardId }. */
   CARD_DETAIL: 'CardDetail',

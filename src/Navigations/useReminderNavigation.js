@@ -13,8 +13,8 @@ export function useReminderNavigation() {
 
   const openCard = useCallback(
     cardId => {
-      const { name, params } = navigationRef.getCurrentRoute();
-      if (name !== Route.CARD_DETAIL || params.cardId !== cardId) {
+      // The card's own detail or editor may be open already.
+      if (navigationRef.getCurrentRoute().params?.cardId !== cardId) {
         // A push leaves an editor with unsaved changes mounted underneath.
         navigationRef.dispatch(
           StackActions.push(Route.CARD_DETAIL, { cardId }),

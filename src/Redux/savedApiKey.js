@@ -38,6 +38,7 @@ function writeApiKey(keychain, cardId, entry) {
 /**
  * Writes `entry`, then runs `commit`. The keychain and storage share no
  * transaction, so the previous entry is put back when either write fails.
+ * The error 'key_not_stored' means that `commit` succeeded but the key is unusable.
  */
 export async function commitWithApiKey(keychain, cardId, entry, commit) {
   let previousEntry;
@@ -62,5 +63,9 @@ export async function commitWithApiKey(keychain, cardId, entry, commit) {
     ]);
     return outcome;
   }
-  return needsConfirmation ? writeApiKey(keychain, cardId, entry) : outcome;
+  if (needsConfirmation) {
+    const confirmed = await writeApiKey(keychain, cardId, entry);
+    return confirmed.error ? { error: 'key_not_stored' } : outcome;
+  }
+  return outcome;
 }

@@ -104,7 +104,7 @@ describe('when the second keychain write of a Save fails', () => {
     const app = await launchWithFailingWrite();
 
     expect(await app.dispatch(editRelay({ apiKey: 'new-key' }))).toEqual({
-      error: 'keychain',
+      error: 'key_not_stored',
     });
   });
 

@@ -2,12 +2,12 @@ import {
   CommonActions,
   StackActions,
   useNavigation,
-  usePreventRemove,
 } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useConfirmDialog } from '../../Hooks/useConfirmDialog';
+import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
 import { Route } from '../../Navigations/routes';
 
 function createResetAction(routes) {
@@ -24,7 +24,10 @@ export function useEditorActions(cardForm, onInvalid) {
   // State changes too late to stop the second tap of a double tap.
   const isWriting = useRef(false);
   const [isDeleting, setIsDeleting] = useState(false);
-  const [exitAction, setExitAction] = useState(null);
+  const { isExiting, exitScreen } = useDiscardGuard(
+    { isDirty, isSubmitting: isSubmitting || isDeleting },
+    requestConfirmation,
+  );
 
   function showDialog(name, options) {
     return requestConfirmation({
@@ -32,23 +35,6 @@ export function useEditorActions(cardForm, onInvalid) {
       ...options,
     });
   }
-
-  usePreventRemove(
-    (isDirty || isSubmitting || isDeleting) && !exitAction,
-    async ({ data }) => {
-      const options = { icon: 'edit-off', isDestructive: true };
-      if (!isWriting.current && (await showDialog('discard', options))) {
-        navigation.dispatch(data.action);
-      }
-    },
-  );
-
-  // Declared after usePreventRemove, so that its guard is lifted before this runs.
-  useEffect(() => {
-    if (exitAction) {
-      navigation.dispatch(exitAction);
-    }
-  }, [exitAction, navigation]);
 
   function showErrorDialog(name, options) {
     showDialog(name, {
@@ -76,11 +62,11 @@ export function useEditorActions(cardForm, onInvalid) {
       isWriting.current = false;
       showSaveFailure(error);
     } else if (context.cardId) {
-      setExitAction(StackActions.popTo(Route.CARD_DETAIL, { cardId }));
+      exitScreen(StackActions.popTo(Route.CARD_DETAIL, { cardId }));
     } else {
       const [dashboardRoute] = navigation.getState().routes;
       const detailRoute = { name: Route.CARD_DETAIL, params: { cardId } };
-      setExitAction(createResetAction([dashboardRoute, detailRoute]));
+      exitScreen(createResetAction([dashboardRoute, detailRoute]));
     }
   }
 
@@ -119,12 +105,12 @@ export function useEditorActions(cardForm, onInvalid) {
     const otherRoutes = navigation
       .getState()
       .routes.filter(route => route.params?.cardId !== context.cardId);
-    setExitAction(createResetAction(otherRoutes));
+    exitScreen(createResetAction(otherRoutes));
   }
 
   return {
     dialogProps,
-    isSaving: isSubmitting || (exitAction !== null && !isDeleting),
+    isSaving: isSubmitting || (isExiting && !isDeleting),
     isDeleting,
     handleSave,
     handleDelete,

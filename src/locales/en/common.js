@@ -12,6 +12,12 @@ export default {
   noNetwork: 'No network',
   saveFailed:
     "This phone's storage couldn't be written, so nothing was changed. Free up some space and try again.",
+  discardDialog: {
+    title: 'Discard your changes?',
+    message: "What you entered hasn't been saved.",
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches that search.',
   perMonth: '/ month',

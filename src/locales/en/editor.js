@@ -128,12 +128,6 @@ export default {
       "One of the values can't be stored. Check the form and try again.",
   },
   dialogs: {
-    discard: {
-      title: 'Discard your changes?',
-      message: "What you entered hasn't been saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    },
     delete: {
       message:
         "Its plan, balance, check results and saved key are removed from this phone. This can't be undone.",

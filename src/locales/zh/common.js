@@ -11,6 +11,12 @@ export default {
   favorite: '收藏',
   noNetwork: '无网络',
   saveFailed: '无法写入手机存储，未做任何更改。请释放一些空间后重试。',
+  discardDialog: {
+    title: '放弃更改？',
+    message: '你填写的内容尚未保存。',
+    confirmLabel: '放弃',
+    cancelLabel: '继续编辑',
+  },
   clearSearch: '清除搜索',
   noMatches: '没有匹配的结果。',
   perMonth: '/ 月',

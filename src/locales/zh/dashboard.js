@@ -2,7 +2,7 @@ export default {
   addService: '添加服务',
   monthlyTotal: '每月合计',
   includesHidden: '含 {{hiddenPlanCount}} 个已隐藏',
-  convertedTotal: '≈ {{amount}}（{{currency}}）',
+  convertedTotal: '折合 {{currency}} 约 {{amount}}',
   ratesFrom: '汇率日期 {{date}}',
   addRates: '添加 {{currencies}} 的汇率',
   monthlyPlan: '月度套餐',

@@ -122,12 +122,6 @@ export default {
     invalid_data: '有一项内容无法保存，请检查后重试。',
   },
   dialogs: {
-    discard: {
-      title: '放弃更改？',
-      message: '你填写的内容尚未保存。',
-      confirmLabel: '放弃',
-      cancelLabel: '继续编辑',
-    },
     delete: {
       message:
         '其套餐、余额、检测记录和已保存的密钥都将从本机移除，且无法撤销。',
