@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +12,12 @@ import {
   toCardDraft,
   toFormValues,
 } from '../Utils/cardFormValues';
+import { createFormResolver } from '../Utils/formResolver';
 import { findProvider } from '../Utils/providerCatalog';
 import { useService } from './useService';
 import { useSettings } from './useSettings';
 
-const resolver = yupResolver(cardFormSchema);
+const resolver = createFormResolver(cardFormSchema);
 
 /**
  * The Card Editor's form for the card `cardId`, or for a new card of
