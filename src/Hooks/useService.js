@@ -3,15 +3,13 @@ import {
   selectCard,
   selectCheckConfig,
   selectCredential,
-  selectIsChecking,
-  selectIsRefreshing,
   selectLatestResult,
   selectPlan,
   selectSnapshot,
   selectSpendRecord,
 } from '../Redux/selectors';
 
-/** One card's records and activity. card is undefined once it has been deleted. */
+/** One card's records and latest result. card is undefined once it has been deleted. */
 export function useService(cardId) {
   return useSelector(
     state => ({
@@ -22,8 +20,6 @@ export function useService(cardId) {
       snapshot: selectSnapshot(state, cardId),
       spendRecord: selectSpendRecord(state, cardId),
       latestResult: selectLatestResult(state, cardId),
-      isRefreshing: selectIsRefreshing(state, cardId),
-      isChecking: selectIsChecking(state, cardId),
     }),
     shallowEqual,
   );

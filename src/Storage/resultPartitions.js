@@ -64,6 +64,11 @@ async function readPartitions(buffer, keys) {
   return keys.map(key => parsePartition(buffer, key, entries[key]));
 }
 
+async function listCardKeys(buffer, cardId) {
+  const prefix = `${PARTITION_PREFIX}.${cardId}.`;
+  return (await buffer.getAllKeys()).filter(key => key.startsWith(prefix));
+}
+
 export function findExpiredKeys(keys) {
   const oldestDay = getOldestRetainedDay();
   return parsePartitionKeys(keys)
@@ -107,7 +112,8 @@ export async function readNewestPartitions(buffer, cardIds) {
 
 /** The card's last RECENT_RESULT_COUNT results, newest first. */
 export async function readRecentResults(buffer, cardId) {
-  const keys = groupKeysByCard(await buffer.getAllKeys()).get(cardId) ?? [];
+  const cardKeys = await listCardKeys(buffer, cardId);
+  const keys = groupKeysByCard(cardKeys).get(cardId) ?? [];
   let results = [];
   for (const key of keys) {
     const [partition] = await readPartitions(buffer, [key]);
@@ -124,8 +130,7 @@ export async function readResultRange(buffer, cardId, sinceMs) {
   const since = new Date(sinceMs).toISOString();
   const now = new Date().toISOString();
   const firstDay = getUtcDay(sinceMs);
-  const keys = parsePartitionKeys((await buffer.getAllKeys()).sort())
-    .filter(partition => partition.cardId === cardId)
+  const keys = parsePartitionKeys((await listCardKeys(buffer, cardId)).sort())
     .filter(({ day }) => day >= firstDay)
     .map(({ key }) => key);
   return (await readPartitions(buffer, keys))

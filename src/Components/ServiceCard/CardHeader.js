@@ -1,29 +1,23 @@
-import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { CHECK_TONES } from '../../Constants/checkTones';
 import { getCardAccents, spacing } from '../../theme';
 import AppText from '../AppText';
 import Circle from '../Circle';
 import Icon from '../Icon';
-import ServiceIcon from '../ServiceIcon';
 import CardChip from './CardChip';
+import CardIcon from './CardIcon';
 
 const NO_BREAK_SPACE = '\u00A0';
 // The check chip moves to its own line once the titles would be narrower than this.
 const MIN_TITLE_WIDTH = 108;
 
 function CardHeader({ service, text, palette }) {
-  const { card, latestResult, isRefreshing, isChecking } = service;
+  const { card, latestResult } = service;
   const accents = getCardAccents(palette);
 
   return (
     <View style={styles.header}>
-      <Circle backgroundColor={palette.overlay}>
-        {isRefreshing || isChecking ? (
-          <ActivityIndicator color={palette.text} />
-        ) : (
-          <ServiceIcon iconKey={card.iconKey} color={palette.text} />
-        )}
-      </Circle>
+      <CardIcon card={card} palette={palette} />
       <View style={styles.body}>
         <View
           style={[

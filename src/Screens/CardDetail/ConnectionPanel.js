@@ -6,6 +6,7 @@ import Divider from '../../Components/Divider';
 import Notice from '../../Components/Notice';
 import Panel from '../../Components/Panel';
 import { useAnnouncement } from '../../Hooks/useAnnouncement';
+import { useCardActivity } from '../../Hooks/useCardActivity';
 import { useConnectionChecks } from '../../Hooks/useConnectionChecks';
 import { useIsOnline } from '../../Hooks/useIsOnline';
 import { useResultText } from '../../Hooks/useResultText';
@@ -13,7 +14,7 @@ import ActionRow from './ActionRow';
 import ResultList from './ResultList';
 
 /** Announces each result that arrives while the screen is open. */
-function useResultAnnouncement({ latestResult, isChecking }) {
+function useResultAnnouncement(latestResult, isChecking) {
   const getResultText = useResultText();
   const [initialResultId] = useState(latestResult?.id);
   const isNew = !isChecking && latestResult?.id !== initialResultId;
@@ -24,11 +25,12 @@ function useResultAnnouncement({ latestResult, isChecking }) {
 function ConnectionPanel({ service, onAddEndpoint }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { card, checkConfig, isChecking } = service;
+  const { card, checkConfig, latestResult } = service;
+  const { isChecking } = useCardActivity(card.id);
   const { results, hasReadFailed, loadResults, startCheck } =
     useConnectionChecks(card.id);
   const hasEndpoint = checkConfig.endpointUrl !== '';
-  useResultAnnouncement(service);
+  useResultAnnouncement(latestResult, isChecking);
 
   return (
     <Panel

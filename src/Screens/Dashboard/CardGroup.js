@@ -30,6 +30,8 @@ function CardGroup({ cardIds, scrollRef, onDraggingChange }) {
       if (error) {
         setFailureCount(count => count + 1);
         requestConfirmation({
+          icon: 'error-outline',
+          isDestructive: true,
           title: t('dashboard.reorderFailed'),
           message: t('common.saveFailed'),
         });

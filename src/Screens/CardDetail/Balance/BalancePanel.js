@@ -6,6 +6,7 @@ import { BalanceStatus } from '../../../Constants/enums';
 import { useAnnouncement } from '../../../Hooks/useAnnouncement';
 import { useBalanceRefresh } from '../../../Hooks/useBalanceRefresh';
 import { useBalanceText } from '../../../Hooks/useBalanceText';
+import { useCardActivity } from '../../../Hooks/useCardActivity';
 import { useIsOnline } from '../../../Hooks/useIsOnline';
 import { getBalanceSections } from '../../../Utils/balanceSections';
 import { supportsBalance } from '../../../Utils/baseUrl';
@@ -17,7 +18,8 @@ import RefreshRow from './RefreshRow';
 function BalancePanel({ service, onEditKey }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { card, credential, snapshot, isRefreshing } = service;
+  const { card, credential, snapshot } = service;
+  const { isRefreshing } = useCardActivity(card.id);
   const { amountText, caption, isLow, isStale } = useBalanceText(service);
   const { lastReading, startRefresh } = useBalanceRefresh(card.id);
 

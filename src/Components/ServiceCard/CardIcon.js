@@ -1,0 +1,20 @@
+import { ActivityIndicator } from 'react-native';
+import { useCardActivity } from '../../Hooks/useCardActivity';
+import Circle from '../Circle';
+import ServiceIcon from '../ServiceIcon';
+
+/** The card's icon, or a spinner while one of its requests runs. */
+function CardIcon({ card, palette }) {
+  const { isRefreshing, isChecking } = useCardActivity(card.id);
+  return (
+    <Circle backgroundColor={palette.overlay}>
+      {isRefreshing || isChecking ? (
+        <ActivityIndicator color={palette.text} />
+      ) : (
+        <ServiceIcon iconKey={card.iconKey} color={palette.text} />
+      )}
+    </Circle>
+  );
+}
+
+export default CardIcon;
