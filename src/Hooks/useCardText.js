@@ -41,14 +41,10 @@ function getBalanceNote({ snapshot }, balance, t, formatters) {
   const limitWindow = snapshot.windows.find(
     ({ period }) => period === snapshot.limitPeriod,
   );
-  const resetText =
-    limitWindow?.resetsAt &&
-    t('balance.resets', {
-      dateTime: formatters.formatDateTime(limitWindow.resetsAt),
-    });
+
   return [
     limitWindow && t(`balance.period.${limitWindow.period}`),
-    resetText,
+    limitWindow?.resetsAt && formatters.formatResetTime(limitWindow.resetsAt),
     ...balance.otherAmountTexts,
   ]
     .filter(Boolean)

@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isPast } from 'date-fns/isPast';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMonthDay, formatTime } from '../Utils/dateFormat';
@@ -18,10 +19,21 @@ export function useFormatters() {
       formatMoney(amount, currency, locale);
     const formatDate = value => formatMonthDay(new Date(value), locale);
 
+    /** "09:41", "yesterday 21:04" or "Jan 3, 21:04" */
+    function formatDateTime(value) {
+      const date = new Date(value);
+      const dayKey = DAY_KEYS[differenceInCalendarDays(date, today)];
+      return t(`common.dateTime.${dayKey ?? 'other'}`, {
+        date: formatDate(date),
+        time: formatTime(date, locale),
+      });
+    }
+
     return {
       locale,
       formatAmount,
       formatDate,
+      formatDateTime,
       /** "$10.00 / month" */
       formatPrice: plan =>
         `${formatAmount(plan.monthlyPrice, plan.currency)} ${t(
@@ -30,15 +42,11 @@ export function useFormatters() {
       /** "Tomorrow" or "In 8 days" */
       formatDaysAhead: days =>
         days === 1 ? t('common.tomorrow') : t('common.inDays', { days }),
-      /** "09:41", "yesterday 21:04" or "Jan 3, 21:04" */
-      formatDateTime: value => {
-        const date = new Date(value);
-        const dayKey = DAY_KEYS[differenceInCalendarDays(date, today)];
-        return t(`common.dateTime.${dayKey ?? 'other'}`, {
-          date: formatDate(date),
-          time: formatTime(date, locale),
-        });
-      },
+      /** "resets 09:41", or "reset was due 09:41" after `resetsAt` */
+      formatResetTime: resetsAt =>
+        t(isPast(resetsAt) ? 'balance.resetOverdue' : 'balance.resets', {
+          dateTime: formatDateTime(resetsAt),
+        }),
     };
   }, [t, today]);
 }

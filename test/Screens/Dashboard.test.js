@@ -19,7 +19,7 @@ function renderDashboard(serviceOptions, options) {
 }
 
 describe('a card', () => {
-  it('reads as one sentence with its price, balance, renewal and check', async () => {
+  test('reads as one sentence with its price, balance, renewal and check', async () => {
     await renderDashboard([
       {
         apiKey,
@@ -34,13 +34,13 @@ describe('a card', () => {
     );
   });
 
-  it('shows its host when it has neither a plan nor a balance', async () => {
+  test('shows its host when it has neither a plan nor a balance', async () => {
     await renderDashboard([{ providerId: 'claude' }]);
 
     expect(screen.getByText('api.anthropic.com')).toBeOnTheScreen();
   });
 
-  it('shows a second currency without adding it to the first', async () => {
+  test('shows a second currency without adding it to the first', async () => {
     const otherBalances = [
       { currency: 'CNY', total: 64.35, granted: null, toppedUp: null },
     ];
@@ -51,7 +51,7 @@ describe('a card', () => {
     );
   });
 
-  it('labels the quota window that its amount belongs to', async () => {
+  test('labels the quota window that its amount belongs to', async () => {
     await renderDashboard([
       { providerId: 'relay', baseUrl: MOCK_URLS.sub2api, apiKey },
     ]);
@@ -61,7 +61,22 @@ describe('a card', () => {
     expect(screen.getByText(/^5-hour window · resets/)).toBeOnTheScreen();
   });
 
-  it('says "No limit" for an unlimited key that reports no usage', async () => {
+  test('shows a reset time that has passed as overdue', async () => {
+    const resetsAt = new Date(2027, 0, 9, 21).toISOString();
+    const snapshot = {
+      quotaLimit: 5,
+      remaining: 2,
+      limitPeriod: 'daily',
+      windows: [{ period: 'daily', limit: 5, used: 3, remaining: 2, resetsAt }],
+    };
+    await renderDashboard([{ providerId: 'relay', apiKey, snapshot }]);
+
+    expect(
+      screen.getByText('Daily limit · reset was due yesterday 21:00'),
+    ).toBeOnTheScreen();
+  });
+
+  test('says "No limit" for an unlimited key that reports no usage', async () => {
     await renderDashboard([
       { providerId: 'relay', apiKey, snapshot: { isUnlimited: true } },
     ]);
@@ -69,14 +84,14 @@ describe('a card', () => {
     expect(screen.getByText(/No limit on this key/)).toBeOnTheScreen();
   });
 
-  it('shows a name that contains markup and placeholders as typed', async () => {
+  test('shows a name that contains markup and placeholders as typed', async () => {
     const name = '<b>{{days}}</b> & $t(common.ok)';
     await renderDashboard([{ name }]);
 
     expect(screen.getByText(name)).toBeOnTheScreen();
   });
 
-  it('counts down at midnight', async () => {
+  test('counts down at midnight', async () => {
     await renderDashboard([{ plan: { renewalDay: 20 } }], {
       now: new Date(2027, 0, 10, 23, 59),
     });
@@ -86,7 +101,7 @@ describe('a card', () => {
     expect(screen.getByText('Renews in 9 days')).toBeOnTheScreen();
   });
 
-  it('counts down after days in the background', async () => {
+  test('counts down after days in the background', async () => {
     await renderDashboard([{ plan: { renewalDay: 20 } }]);
 
     jest.setSystemTime(new Date(2027, 0, 14, 8));
@@ -97,7 +112,7 @@ describe('a card', () => {
 });
 
 describe('the monthly total', () => {
-  it('keeps currencies apart', async () => {
+  test('keeps currencies apart', async () => {
     await renderDashboard([
       { plan: { monthlyPrice: 19.99 } },
       { plan: { monthlyPrice: 10.01 } },
@@ -108,7 +123,7 @@ describe('the monthly total', () => {
     expect(screen.getByText('+ CN¥99.00')).toBeOnTheScreen();
   });
 
-  it('includes hidden cards and says so', async () => {
+  test('includes hidden cards and says so', async () => {
     await renderDashboard([
       { plan: { monthlyPrice: 10 } },
       { plan: { monthlyPrice: 20 }, isVisible: false },
@@ -120,7 +135,7 @@ describe('the monthly total', () => {
 });
 
 describe('pull to refresh', () => {
-  it('updates a card while another endpoint has not answered', async () => {
+  test('updates a card while another endpoint has not answered', async () => {
     await renderDashboard([
       { name: 'Silent', checkConfig: { endpointUrl: MOCK_URLS.unresponsive } },
       { apiKey },
@@ -132,7 +147,7 @@ describe('pull to refresh', () => {
     expect(within(getCard('Silent')).queryByText('Timed out')).toBeNull();
   });
 
-  it('skips hidden cards', async () => {
+  test('skips hidden cards', async () => {
     const { fetch } = await renderDashboard([
       { providerId: 'claude' },
       { apiKey, isVisible: false },
@@ -145,7 +160,7 @@ describe('pull to refresh', () => {
 });
 
 describe('when every card is hidden', () => {
-  it('links to the hidden services in Settings', async () => {
+  test('links to the hidden services in Settings', async () => {
     await renderDashboard([{ isVisible: false }]);
 
     await pressButton('Show them in Settings');
@@ -159,13 +174,13 @@ describe('the status banner', () => {
   const lowService = { name: 'Low', apiKey, snapshot: { total: 0 } };
   const rejectedService = { name: 'Old', apiKey: TEST_API_KEYS.wrong };
 
-  it('is absent when nothing needs the user', async () => {
+  test('is absent without an alert', async () => {
     await renderDashboard([{ plan: { renewalDay: 14 } }]);
 
     expect(screen.queryByText(/renews in/)).toBeNull();
   });
 
-  it('opens the card that renews within 3 days', async () => {
+  test('opens the card that renews within 3 days', async () => {
     await renderDashboard([renewingService]);
 
     await pressButton('Claude renews tomorrow · $10.00');
@@ -173,14 +188,14 @@ describe('the status banner', () => {
     expect(screen.getByText('Next renewal')).toBeOnTheScreen();
   });
 
-  it('puts a low balance before a renewal', async () => {
+  test('puts a low balance before a renewal', async () => {
     await renderDashboard([renewingService, lowService]);
 
     expect(screen.getByText(/Low is running low/)).toBeOnTheScreen();
     expect(screen.queryByText(/Claude renews/)).toBeNull();
   });
 
-  it('puts a rejected key before a low balance', async () => {
+  test('puts a rejected key before a low balance', async () => {
     await renderDashboard([
       {
         ...lowService,
@@ -196,7 +211,7 @@ describe('the status banner', () => {
     expect(screen.queryByText(/is running low/)).toBeNull();
   });
 
-  it('reports the loss of the network', async () => {
+  test('reports the loss of the network', async () => {
     const { networkStatus } = await renderDashboard([renewingService]);
 
     await act(async () => networkStatus.setOnline(false));

@@ -2,6 +2,7 @@ export default {
   low: 'Low balance',
   asOf: 'As of {{dateTime}}',
   resets: 'resets {{dateTime}}',
+  resetOverdue: 'reset was due {{dateTime}}',
   otherBalance: 'Also {{amount}}',
   period: {
     '5h': '5-hour window',

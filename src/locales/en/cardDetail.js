@@ -44,7 +44,6 @@ export default {
   },
   window: {
     left: '{{percent}}% left',
-    wasReset: 'reset was due {{dateTime}}',
     amounts: '{{remaining}} of {{limit}} left',
   },
   updated: {

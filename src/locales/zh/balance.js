@@ -2,6 +2,7 @@ export default {
   low: '余额不足',
   asOf: '截至 {{dateTime}}',
   resets: '{{dateTime}} 重置',
+  resetOverdue: '应已于 {{dateTime}} 重置',
   otherBalance: '另有 {{amount}}',
   period: {
     '5h': '5 小时窗口',

@@ -44,7 +44,6 @@ export default {
   },
   window: {
     left: '剩余 {{percent}}%',
-    wasReset: '应已于 {{dateTime}} 重置',
     amounts: '剩余 {{remaining}}，共 {{limit}}',
   },
   updated: {

@@ -12,7 +12,7 @@ import { toWholePercent } from '../../../Utils/percent';
 function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatAmount, formatDateTime } = useFormatters();
+  const { formatAmount, formatResetTime } = useFormatters();
   const { period, limit, remaining, resetsAt } = quotaWindow;
   const fraction = getRemainingFraction({ quotaLimit: limit, remaining });
   const currentColor = isLow ? colors.warning : colors.primary;
@@ -23,11 +23,7 @@ function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
       : t('cardDetail.window.left', { percent: toWholePercent(fraction) }),
   ];
   if (resetsAt) {
-    const key =
-      Date.parse(resetsAt) > Date.now()
-        ? 'balance.resets'
-        : 'cardDetail.window.wasReset';
-    statusParts.push(t(key, { dateTime: formatDateTime(resetsAt) }));
+    statusParts.push(formatResetTime(resetsAt));
   }
 
   return (
