@@ -7,18 +7,10 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** A field that opens a sheet. children, when given, are drawn instead of valueText. */
-function SelectField({
-  label,
-  valueText,
-  error,
-  hint,
-  onPress,
-  style,
-  children,
-}) {
+function SelectField({ label, valueText, error, onPress, style, children }) {
   const boxStyles = useThemedStyles(createFieldBoxStyles);
   return (
-    <FormField label={label} error={error} hint={hint} style={style}>
+    <FormField label={label} error={error} style={style}>
       <Touchable
         label={`${label}, ${valueText}`}
         onPress={onPress}

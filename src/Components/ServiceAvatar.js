@@ -4,12 +4,12 @@ import GradientFill from './GradientFill';
 import ServiceIcon from './ServiceIcon';
 
 /** A card's icon on its gradient, for list rows. */
-function ServiceAvatar({ iconKey, colorHex, size = 40 }) {
+function ServiceAvatar({ iconKey, colorHex }) {
   const palette = getCardPalette(colorHex);
   return (
-    <Circle size={size}>
+    <Circle>
       <GradientFill colors={palette.gradient} />
-      <ServiceIcon iconKey={iconKey} size={size * 0.55} color={palette.text} />
+      <ServiceIcon iconKey={iconKey} color={palette.text} />
     </Circle>
   );
 }

@@ -18,7 +18,6 @@ function TextField({
   trailing,
   onFocus,
   onBlur,
-  style,
   boxStyle,
   ...inputProps
 }) {
@@ -38,7 +37,7 @@ function TextField({
   }
 
   return (
-    <FormField label={label} error={error} hint={hint} style={style}>
+    <FormField label={label} error={error} hint={hint}>
       <View
         style={[
           boxStyles.box,

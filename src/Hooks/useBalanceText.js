@@ -26,7 +26,7 @@ export function useBalanceText(service) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const { card, snapshot, spendRecord } = service;
-  const summary = snapshot ? getBalanceSummary(snapshot) : null;
+  const summary = getBalanceSummary(snapshot);
   const statusKey = getStatusKey(service);
   const statusText = statusKey && t(`balance.status.${statusKey}`);
 

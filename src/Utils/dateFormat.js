@@ -4,7 +4,6 @@ const FORMAT_OPTIONS = {
   monthDay: { month: 'short', day: 'numeric' },
   month: { month: 'short' },
   time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
-  weekday: { weekday: 'short' },
 };
 
 const getDateTimeFormat = memoize(
@@ -36,9 +35,4 @@ export function formatMonth(date, locale) {
 /** "09:41" */
 export function formatTime(date, locale) {
   return formatLocalDate('time', date, locale);
-}
-
-/** "Mon" */
-export function formatWeekday(date, locale) {
-  return formatLocalDate('weekday', date, locale);
 }

@@ -3,15 +3,14 @@ import {
   formatMonth,
   formatMonthDay,
   formatTime,
-  formatWeekday,
 } from '../../src/Utils/dateFormat';
 
 test.each([
-  ['en-US', ['Feb 5', 'Feb', '00:41', 'Fri']],
-  ['zh-CN', ['2月5日', '2月', '00:41', '周五']],
+  ['en-US', ['Feb 5', 'Feb', '00:41']],
+  ['zh-CN', ['2月5日', '2月', '00:41']],
 ])('formats a local date in %s', (locale, expected) => {
   const date = new Date(2027, 1, 5, 0, 41);
-  const formatters = [formatMonthDay, formatMonth, formatTime, formatWeekday];
+  const formatters = [formatMonthDay, formatMonth, formatTime];
   expect(formatters.map(format => format(date, locale))).toEqual(expected);
 });
 

@@ -25,7 +25,6 @@ import { mergeSettings } from './settingsThunks';
 // These thunks resolve to {} or { error }, with the state unchanged. `error` is
 // 'storage', 'keychain', 'card_limit', 'card_missing' or 'invalid_data'.
 // The exception is saveCard's 'key_not_stored', which follows a stored edit.
-// One exception: the card is stored when only the confirmation of its key fails.
 
 /** A thunk that runs `change(state, extraArgument)` after earlier changes. */
 function createChangeThunk(change) {
