@@ -1,5 +1,6 @@
 /* global TextEncoder */
 import { FailureReason } from '../Constants/enums';
+import { parseJson } from '../Utils/parseJson';
 import { parseHttpUrl } from '../Utils/url';
 import { BalanceError } from './balanceError';
 
@@ -51,16 +52,12 @@ async function readBoundedText(response) {
   return isTooLarge ? null : text;
 }
 
-function parseJson(text) {
-  try {
-    return JSON.parse(text.trim());
-  } catch {
-    return null;
-  }
+function parseBody(text) {
+  return parseJson(text.trim()) ?? null;
 }
 
 function getRejectionReason(response, text) {
-  const body = parseJson(text);
+  const body = parseBody(text);
   const isHtml =
     /html/i.test(response.headers.get('Content-Type')) || /^\s*</.test(text);
   if (response.status === 403 && body === null && isHtml) {
@@ -102,5 +99,5 @@ export async function readResponse(response, requestUrl) {
   if (text === null) {
     throw new BalanceError(FailureReason.RESPONSE_TOO_LARGE, httpStatus);
   }
-  return { httpStatus, body: httpStatus < 300 ? parseJson(text) : null };
+  return { httpStatus, body: httpStatus < 300 ? parseBody(text) : null };
 }

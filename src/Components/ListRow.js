@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { joinLabelParts } from '../Utils/text';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
@@ -55,7 +56,7 @@ function ListRow({
   }
   return (
     <Touchable
-      label={[title, subtitle, value].filter(Boolean).join(', ')}
+      label={joinLabelParts([title, subtitle, value])}
       onPress={onPress}
       style={[styles.row, style]}
       {...touchableProps}

@@ -1,4 +1,4 @@
-import { PROVIDERS } from './providers';
+import { LOGO_ICON_PREFIX, PROVIDERS } from './providers';
 
 export const CARD_COLORS = [
   '#4560F0',
@@ -55,7 +55,7 @@ const MATERIAL_ICON_NAMES = [
 ];
 
 const LOGO_ICON_KEYS = PROVIDERS.map(({ iconKey }) => iconKey).filter(iconKey =>
-  iconKey.startsWith('logo:'),
+  iconKey.startsWith(LOGO_ICON_PREFIX),
 );
 
 export const ICON_KEYS = [...MATERIAL_ICON_NAMES, ...LOGO_ICON_KEYS];

@@ -1,6 +1,9 @@
 import { ProviderKind } from './enums';
 import { PLAN_PRESETS } from './planPresets';
 
+/** An iconKey is this prefix and a provider id, or a Material icon name. */
+export const LOGO_ICON_PREFIX = 'logo:';
+
 // The check endpoints have not been tested against the live services.
 const CHECK_ONLY_PROVIDERS = [
   {
@@ -133,7 +136,7 @@ export const PROVIDERS = [
     kind: ProviderKind.DEEPSEEK,
     name: 'DeepSeek',
     colorHex: '#4560F0',
-    iconKey: 'logo:deepseek',
+    iconKey: `${LOGO_ICON_PREFIX}deepseek`,
     checkEndpointUrl: 'https://api.deepseek.com/models',
     presets: [],
   },
@@ -158,7 +161,7 @@ export const PROVIDERS = [
   ...CHECK_ONLY_PROVIDERS.map(provider => ({
     ...provider,
     kind: ProviderKind.CHECK_ONLY,
-    iconKey: `logo:${provider.id}`,
+    iconKey: `${LOGO_ICON_PREFIX}${provider.id}`,
     presets: PLAN_PRESETS[provider.id] ?? [],
   })),
 ];

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { BalanceStatus, CheckOutcome } from '../Constants/enums';
 import { findPreset } from '../Utils/providerCatalog';
 import { getDaysUntilRenewal } from '../Utils/renewal';
+import { joinCaptionParts, joinLabelParts } from '../Utils/text';
 import { parseHttpUrl } from '../Utils/url';
 import { useBalanceText } from './useBalanceText';
 import { useFormatters } from './useFormatters';
@@ -42,13 +43,11 @@ function getBalanceNote({ snapshot }, balance, t, formatters) {
     ({ period }) => period === snapshot.limitPeriod,
   );
 
-  return [
+  return joinCaptionParts([
     limitWindow && t(`balance.period.${limitWindow.period}`),
     limitWindow?.resetsAt && formatters.formatResetTime(limitWindow.resetsAt),
     ...balance.otherAmountTexts,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 function getFlags({ snapshot }, balance, t, formatters) {
@@ -98,7 +97,7 @@ export function useCardText(service) {
   const renewalText = plan?.renewalDay && getRenewalText(plan, today, t);
   const checkText = latestResult && getCheckText(latestResult, t);
 
-  const sentence = [
+  const sentence = joinLabelParts([
     card.name,
     card.isFavorite && t('common.favorite'),
     lines.subtitle,
@@ -108,9 +107,7 @@ export function useCardText(service) {
     ...flags.map(flag => flag.label),
     latestResult && t(`check.outcome.${latestResult.outcome}`),
     Number.isFinite(latestResult?.durationMs) && checkText,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
 
   return { ...lines, note, flags, renewalText, checkText, sentence };
 }

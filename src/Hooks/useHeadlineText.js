@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getBalanceSummary } from '../Utils/balanceSummary';
-import { capitalize } from '../Utils/capitalize';
+import { capitalize, joinCaptionParts } from '../Utils/text';
 import { useBalanceText } from './useBalanceText';
 import { useCardText } from './useCardText';
 import { useFormatters } from './useFormatters';
@@ -41,15 +41,13 @@ export function useHeadlineText(service) {
   const { kind, currency } = getBalanceSummary(snapshot);
   const isPlainBalance = kind === 'balance' && currency !== null;
   const period = kind === 'limit' && snapshot.limitPeriod;
-  const caption = [
+  const caption = joinCaptionParts([
     isPlainBalance
       ? t('cardDetail.availableBalance')
       : capitalize(balance.caption),
     period && t(`balance.period.${period}`),
     ...balance.otherAmountTexts,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   if (balance.isStale || !isOnline) {
     const dateTime = formatDateTime(snapshot.fetchedAt);

@@ -1,7 +1,6 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-
-const TICK_INTERVAL_MS = 60 * 1000;
 
 /** The current time. Re-renders its caller each minute and on foreground. */
 export function useNow() {
@@ -9,7 +8,7 @@ export function useNow() {
 
   useEffect(() => {
     const handleTick = () => setTickCount(count => count + 1);
-    const timer = setInterval(handleTick, TICK_INTERVAL_MS);
+    const timer = setInterval(handleTick, millisecondsInMinute);
     const subscription = AppState.addEventListener('change', handleTick);
     return () => {
       clearInterval(timer);

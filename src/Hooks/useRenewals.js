@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectServices } from '../Redux/selectors';
 import { getCostGroups } from '../Utils/costShares';
-import { getDaysUntilRenewal, getNextRenewalDate } from '../Utils/renewal';
+import { listRenewals } from '../Utils/renewal';
 import { useMonthlyTotals } from './useMonthlyTotals';
 import { useToday } from './useToday';
 
@@ -11,15 +11,7 @@ export function useRenewals() {
   const today = useToday();
   const { totals, conversion } = useMonthlyTotals();
 
-  const renewals = services
-    .filter(({ plan }) => plan)
-    .map(({ card, plan }) => ({
-      card,
-      plan,
-      date: getNextRenewalDate(plan.renewalDay, today),
-      days: getDaysUntilRenewal(plan.renewalDay, today),
-    }))
-    .sort((first, second) => first.days - second.days);
+  const renewals = listRenewals(services, today);
 
   return {
     renewals,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { capitalize } from '../Utils/capitalize';
+import { capitalize, joinCaptionParts } from '../Utils/text';
 import { useFormatters } from './useFormatters';
 
 /** Returns getResultText(result), which gives { outcome, duration, details }. */
@@ -15,9 +15,7 @@ export function useResultText() {
         httpStatus === null ? outcome : `${outcome} · HTTP ${httpStatus}`,
       duration:
         durationMs === null ? null : t('check.duration', { durationMs }),
-      details: [capitalize(formatDateTime(startedAt)), host]
-        .filter(Boolean)
-        .join(' · '),
+      details: joinCaptionParts([capitalize(formatDateTime(startedAt)), host]),
     };
   };
 }

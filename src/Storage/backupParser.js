@@ -1,4 +1,5 @@
 import { ICON_KEYS } from '../Constants/cardStyles';
+import { parseJson } from '../Utils/parseJson';
 import { findPreset, findProvider } from '../Utils/providerCatalog';
 import {
   BACKUP_FORMAT,
@@ -7,7 +8,6 @@ import {
   backupSettingsSchema,
   pickBackupCard,
 } from './backupSchema';
-import { parseJson } from './parseJson';
 import { isValidRecord } from './recordSchemas';
 
 /** Returns the path of an invalid field, '' for an invalid record, or null. */

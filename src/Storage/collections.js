@@ -1,10 +1,10 @@
+import { parseJson } from '../Utils/parseJson';
 import {
   DEFAULT_CHECK_CONFIG,
   DEFAULT_CREDENTIAL,
   DEFAULT_ENTITLEMENT,
   DEFAULT_SETTINGS,
 } from './defaultRecords';
-import { parseJson } from './parseJson';
 import {
   balanceSnapshotSchema,
   cardSchema,

@@ -16,7 +16,7 @@ import {
   MAX_URL_LENGTH,
   MIN_CHECK_TIMEOUT_MS,
 } from '../Constants/limits';
-import { parseJson } from './parseJson';
+import { parseJson } from '../Utils/parseJson';
 
 const CHECK_OUTCOMES = Object.values(CheckOutcome);
 

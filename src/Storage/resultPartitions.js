@@ -3,7 +3,7 @@ import {
   RECENT_RESULT_COUNT,
   RESULT_RETENTION_DAYS,
 } from '../Constants/limits';
-import { parseJson } from './parseJson';
+import { parseJson } from '../Utils/parseJson';
 import { isValidCheckResult } from './recordSchemas';
 
 // A partition is the key `checkResults.<cardId>.<UTC day>`, which holds that

@@ -1,5 +1,8 @@
 import { ProviderKind } from '../Constants/enums';
 
+export const BALANCE_FIELDS = ['total', 'granted', 'toppedUp'];
+export const QUOTA_FIELDS = ['quotaLimit', 'used', 'remaining'];
+
 /**
  * Returns which groups of a snapshot's fields apply to a card: the account
  * balance, the key's quota, or both. Before any values are known, it returns
@@ -8,10 +11,8 @@ import { ProviderKind } from '../Constants/enums';
 export function getBalanceSections(providerKind, snapshot) {
   const hasAnyAmount = fields =>
     fields.some(field => Number.isFinite(snapshot?.[field]));
-  const hasBalance = hasAnyAmount(['total', 'granted', 'toppedUp']);
-  const hasQuota =
-    hasAnyAmount(['quotaLimit', 'used', 'remaining']) ||
-    Boolean(snapshot?.isUnlimited);
+  const hasBalance = hasAnyAmount(BALANCE_FIELDS);
+  const hasQuota = hasAnyAmount(QUOTA_FIELDS) || Boolean(snapshot?.isUnlimited);
 
   if (hasBalance || hasQuota) {
     return { hasBalance, hasQuota };

@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { mixed, object } from 'yup';
 import { ProviderKind } from '../Constants/enums';
 import {
@@ -16,7 +17,7 @@ import { parseHttpUrl } from './url';
 const THRESHOLD_LIMITS = { maxDecimals: 2, maxValue: 999999999 };
 const TIMEOUT_LIMITS = {
   maxDecimals: 3,
-  maxValue: MAX_CHECK_TIMEOUT_MS / 1000,
+  maxValue: MAX_CHECK_TIMEOUT_MS / millisecondsInSecond,
 };
 const SECONDS_SUFFIX = /(s|secs?|seconds?|秒)\s*$/i;
 
@@ -39,7 +40,7 @@ export function parseTimeoutMs(text) {
     text.replace(SECONDS_SUFFIX, ''),
     TIMEOUT_LIMITS,
   );
-  const timeoutMs = Math.round(value * 1000);
+  const timeoutMs = Math.round(value * millisecondsInSecond);
   return timeoutMs >= MIN_CHECK_TIMEOUT_MS ? timeoutMs : null;
 }
 

@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { CHECK_METHODS } from '../Constants/enums';
 import { DEFAULT_CHECK_TIMEOUT_MS, MAX_NAME_LENGTH } from '../Constants/limits';
 import { parseApiKey } from './apiKey';
@@ -55,7 +56,7 @@ export function toFormValues(service, defaultCurrency) {
     isEndpointCustom:
       checkConfig.endpointUrl !== getCheckEndpointUrl(credential.baseUrl),
     method: checkConfig.method,
-    timeout: String(checkConfig.timeoutMs / 1000),
+    timeout: String(checkConfig.timeoutMs / millisecondsInSecond),
   };
 }
 

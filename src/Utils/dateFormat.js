@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { memoize } from './memoize';
 
 const FORMAT_OPTIONS = {
@@ -18,7 +19,8 @@ const getDateTimeFormat = memoize(
 // clock as UTC keeps cached formatters correct after the device changes zone.
 function formatLocalDate(formatName, value, locale) {
   const date = new Date(value);
-  const wallClockMs = date.getTime() - date.getTimezoneOffset() * 60000;
+  const wallClockMs =
+    date.getTime() - date.getTimezoneOffset() * millisecondsInMinute;
   return getDateTimeFormat(formatName, locale).format(wallClockMs);
 }
 

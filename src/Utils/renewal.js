@@ -27,3 +27,14 @@ export function getDaysUntilRenewal(renewalDay, today) {
 export function isRenewalDay(renewalDay, today) {
   return clampDayToMonth(renewalDay, today) === getDate(today);
 }
+
+/** Returns { card, plan, date, days } for each service with a plan, soonest first. */
+export function listRenewals(services, today) {
+  return services
+    .filter(({ plan }) => plan)
+    .map(({ card, plan }) => {
+      const date = getNextRenewalDate(plan.renewalDay, today);
+      return { card, plan, date, days: differenceInCalendarDays(date, today) };
+    })
+    .sort((first, second) => first.days - second.days);
+}

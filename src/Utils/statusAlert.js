@@ -1,6 +1,6 @@
 import { BalanceStatus } from '../Constants/enums';
 import { isLowBalance } from './balanceSummary';
-import { getDaysUntilRenewal } from './renewal';
+import { listRenewals } from './renewal';
 import { getForecast } from './spendForecast';
 
 const RENEWAL_ALERT_DAYS = 3;
@@ -27,15 +27,12 @@ function findBalanceAlert(services, now) {
 
 // Includes hidden cards, because their plans are still charged.
 function findRenewalAlert(services, today) {
-  return services
-    .filter(({ plan }) => plan)
-    .map(({ card, plan }) => ({
-      kind: 'renewal',
-      cardId: card.id,
-      days: getDaysUntilRenewal(plan.renewalDay, today),
-    }))
-    .sort((first, second) => first.days - second.days)
-    .find(({ days }) => days <= RENEWAL_ALERT_DAYS);
+  const renewal = listRenewals(services, today).find(
+    ({ days }) => days <= RENEWAL_ALERT_DAYS,
+  );
+  return (
+    renewal && { kind: 'renewal', cardId: renewal.card.id, days: renewal.days }
+  );
 }
 
 /**

@@ -4,14 +4,14 @@ import Notice from '../../Components/Notice';
 import SearchField from '../../Components/SearchField';
 import ServiceIcon from '../../Components/ServiceIcon';
 import { ICON_KEYS } from '../../Constants/cardStyles';
-import { PROVIDERS } from '../../Constants/providers';
+import { LOGO_ICON_PREFIX, PROVIDERS } from '../../Constants/providers';
 import { useTheme } from '../../Hooks/useTheme';
 import { matchesProvider } from '../../Utils/providerSearch';
 import { matchesQuery } from '../../Utils/search';
 import ChoiceGrid from './ChoiceGrid';
 
 function findLogoProvider(iconKey) {
-  return PROVIDERS.find(({ id }) => iconKey === `logo:${id}`);
+  return PROVIDERS.find(({ id }) => iconKey === LOGO_ICON_PREFIX + id);
 }
 
 export function getIconLabel(iconKey, t) {

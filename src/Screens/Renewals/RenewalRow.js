@@ -7,19 +7,21 @@ import ServiceAvatar from '../../Components/ServiceAvatar';
 import { useFormatters } from '../../Hooks/useFormatters';
 import { Route } from '../../Navigations/routes';
 import { formatMonth } from '../../Utils/dateFormat';
+import { joinCaptionParts, joinLabelParts } from '../../Utils/text';
 
 function RenewalRow({ card, plan, date, days }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { locale, formatAmount, formatDate, formatDaysAhead } = useFormatters();
   const price = formatAmount(plan.monthlyPrice, plan.currency);
-  const subtitle = card.isVisible
-    ? formatDaysAhead(days)
-    : `${formatDaysAhead(days)} · ${t('renewals.hidden')}`;
+  const subtitle = joinCaptionParts([
+    formatDaysAhead(days),
+    !card.isVisible && t('renewals.hidden'),
+  ]);
 
   return (
     <ListRow
-      label={[card.name, formatDate(date), subtitle, price].join(', ')}
+      label={joinLabelParts([card.name, formatDate(date), subtitle, price])}
       leading={
         <>
           <View style={styles.date}>

@@ -13,6 +13,7 @@ import { useFormatters } from '../../Hooks/useFormatters';
 import { useSubscription } from '../../Hooks/useSubscription';
 import { useTheme } from '../../Hooks/useTheme';
 import { Route } from '../../Navigations/routes';
+import { joinLabelParts } from '../../Utils/text';
 
 // On a narrower screen, at normal text size, a badge makes the title wrap.
 const MIN_WIDTH_FOR_BADGE = 340;
@@ -44,7 +45,7 @@ function StatusRow({ subscription: { status, isActive, periodEndsAt } }) {
       subtitle={subtitle}
       value={!hasBadge && badgeLabel}
       isValueStrong
-      label={[title, badgeLabel, subtitle].join(', ')}
+      label={joinLabelParts([title, badgeLabel, subtitle])}
       onPress={isActive ? undefined : () => navigation.navigate(Route.PAYWALL)}
       trailing={
         <>

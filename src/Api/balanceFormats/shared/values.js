@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 
 const DECIMAL_TEXT = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
@@ -52,7 +53,7 @@ function formatTime(timeMs) {
 }
 
 export function parseEpochSeconds(value) {
-  return formatTime(parseAmount(value) * 1000);
+  return formatTime(parseAmount(value) * millisecondsInSecond);
 }
 
 /** Parses an ISO 8601 time, as UTC when it has no offset; otherwise null. */

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../Components/AppText';
 import StatTiles from '../../../Components/StatTiles';
 import { useFormatters } from '../../../Hooks/useFormatters';
-import { listQuotaWindows } from '../../../Utils/balanceSections';
+import {
+  BALANCE_FIELDS,
+  listQuotaWindows,
+  QUOTA_FIELDS,
+} from '../../../Utils/balanceSections';
 import QuotaWindow from './QuotaWindow';
-
-const BALANCE_FIELDS = ['total', 'granted', 'toppedUp'];
-const QUOTA_FIELDS = ['quotaLimit', 'used', 'remaining'];
 
 function getNotes({ currency, isUnlimited, expiresAt }, t, formatDate) {
   const notes = [];

@@ -7,6 +7,7 @@ import { useTheme } from '../../../Hooks/useTheme';
 import { spacing } from '../../../theme';
 import { getRemainingFraction } from '../../../Utils/balanceSummary';
 import { toWholePercent } from '../../../Utils/percent';
+import { joinCaptionParts } from '../../../Utils/text';
 
 /** One limit with its bar. hasAmounts adds the figures that the tiles omit. */
 function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
@@ -17,14 +18,12 @@ function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
   const fraction = getRemainingFraction({ quotaLimit: limit, remaining });
   const currentColor = isLow ? colors.warning : colors.primary;
 
-  const statusParts = [
+  const statusText = joinCaptionParts([
     fraction === null
       ? '—'
       : t('cardDetail.window.left', { percent: toWholePercent(fraction) }),
-  ];
-  if (resetsAt) {
-    statusParts.push(formatResetTime(resetsAt));
-  }
+    resetsAt && formatResetTime(resetsAt),
+  ]);
 
   return (
     <View accessible testID="quota-window" style={styles.window}>
@@ -36,7 +35,7 @@ function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
           {t(`balance.period.${period}`)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {statusParts.join(' · ')}
+          {statusText}
         </AppText>
       </View>
       {fraction !== null && (

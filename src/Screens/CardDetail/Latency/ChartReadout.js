@@ -4,6 +4,7 @@ import AppText from '../../../Components/AppText';
 import { useFormatters } from '../../../Hooks/useFormatters';
 import { useThemedStyles } from '../../../Hooks/useTheme';
 import { radius, spacing } from '../../../theme';
+import { joinCaptionParts } from '../../../Utils/text';
 import { MAX_AXIS_FONT_SCALE, READOUT_HEIGHT } from './chartMetrics';
 
 function getValueText({ medianMs, resultCount }, t) {
@@ -45,7 +46,7 @@ function ChartReadout({ bucket, position }) {
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
         >
-          {parts.filter(Boolean).join(' · ')}
+          {joinCaptionParts(parts)}
         </AppText>
       </View>
       <View style={{ flexGrow: 1 - position }} />
