@@ -4,7 +4,7 @@ import { useCallback, useRef, useState } from 'react';
  * Controls a ConfirmDialog. requestConfirmation({ title, message, confirmLabel,
  * cancelLabel, isDestructive }) resolves to the user's answer after the dialog
  * has closed, so that the caller's action never overlaps an open modal.
- * Without confirmLabel the dialog has a single dismiss button.
+ * showError({ title, message }) reports a failure with a single dismiss button.
  */
 export function useConfirmDialog() {
   const [content, setContent] = useState({});
@@ -22,6 +22,16 @@ export function useConfirmDialog() {
     [],
   );
 
+  const showError = useCallback(
+    errorContent =>
+      requestConfirmation({
+        icon: 'error-outline',
+        isDestructive: true,
+        ...errorContent,
+      }),
+    [requestConfirmation],
+  );
+
   function handleAnswer(isConfirmed) {
     request.current.isConfirmed = isConfirmed;
     setIsVisible(false);
@@ -33,6 +43,7 @@ export function useConfirmDialog() {
 
   return {
     requestConfirmation,
+    showError,
     dialogProps: {
       ...content,
       isVisible,

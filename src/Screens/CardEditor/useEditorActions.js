@@ -19,7 +19,7 @@ export function useEditorActions(cardForm, onInvalid) {
   const { form, context, savedName, saveValues, deleteSavedCard } = cardForm;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { requestConfirmation, dialogProps } = useConfirmDialog();
+  const { requestConfirmation, showError, dialogProps } = useConfirmDialog();
   const { isDirty, isSubmitting } = form.formState;
   // State changes too late to stop the second tap of a double tap.
   const isWriting = useRef(false);
@@ -29,30 +29,30 @@ export function useEditorActions(cardForm, onInvalid) {
     requestConfirmation,
   );
 
-  function showDialog(name, options) {
-    return requestConfirmation({
-      ...t(`editor.dialogs.${name}`, { returnObjects: true }),
-      ...options,
-    });
+  function getDialogText(name) {
+    return t(`editor.dialogs.${name}`, { returnObjects: true });
   }
 
-  function showErrorDialog(name, options) {
-    showDialog(name, {
-      icon: 'error-outline',
-      isDestructive: true,
-      ...options,
+  async function offerSubscription() {
+    const isConfirmed = await requestConfirmation({
+      ...getDialogText('cardLimit'),
+      icon: 'workspace-premium',
     });
+    if (isConfirmed) {
+      navigation.navigate(Route.PAYWALL);
+    }
   }
 
-  async function showSaveFailure(error) {
-    if (error === 'key_not_stored') {
-      showErrorDialog('keyNotStored');
-    } else if (error !== 'card_limit') {
-      showErrorDialog('saveFailed', {
+  function showSaveFailure(error) {
+    if (error === 'card_limit') {
+      offerSubscription();
+    } else if (error === 'key_not_stored') {
+      showError(getDialogText('keyNotStored'));
+    } else {
+      showError({
+        ...getDialogText('saveFailed'),
         message: t([`editor.saveErrors.${error}`, 'common.saveFailed']),
       });
-    } else if (await showDialog('cardLimit', { icon: 'workspace-premium' })) {
-      navigation.navigate(Route.PAYWALL);
     }
   }
 
@@ -85,7 +85,8 @@ export function useEditorActions(cardForm, onInvalid) {
   }
 
   async function handleDelete() {
-    const isConfirmed = await showDialog('delete', {
+    const isConfirmed = await requestConfirmation({
+      ...getDialogText('delete'),
       icon: 'delete-outline',
       isDestructive: true,
       title: t('editor.deleteTitle', { name: savedName }),
@@ -99,7 +100,10 @@ export function useEditorActions(cardForm, onInvalid) {
     if (error) {
       isWriting.current = false;
       setIsDeleting(false);
-      showErrorDialog('deleteFailed', { message: t('common.saveFailed') });
+      showError({
+        ...getDialogText('deleteFailed'),
+        message: t('common.saveFailed'),
+      });
       return;
     }
     const otherRoutes = navigation

@@ -14,7 +14,7 @@ const INITIAL_CARD_COUNT = 10;
 function CardGroup({ cardIds, scrollRef, onDraggingChange }) {
   const { t } = useTranslation();
   const reorderCards = useReorderCards();
-  const { requestConfirmation, dialogProps } = useConfirmDialog();
+  const { showError, dialogProps } = useConfirmDialog();
   // The grid keeps the dropped order itself, so a failed save remounts it.
   const [failureCount, setFailureCount] = useState(0);
   const mountedIds = useDeferredValue(
@@ -29,15 +29,13 @@ function CardGroup({ cardIds, scrollRef, onDraggingChange }) {
       const { error } = await reorderCards(orderedIds);
       if (error) {
         setFailureCount(count => count + 1);
-        requestConfirmation({
-          icon: 'error-outline',
-          isDestructive: true,
+        showError({
           title: t('dashboard.reorderFailed'),
           message: t('common.saveFailed'),
         });
       }
     },
-    [reorderCards, requestConfirmation, t],
+    [reorderCards, showError, t],
   );
 
   const renderCard = useCallback(

@@ -3,19 +3,15 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../Components/Button';
 import CurrencySheet from '../../Components/CurrencySheet';
 import EmptyState from '../../Components/EmptyState';
-import Notice from '../../Components/Notice';
+import SaveFailedNotice from '../../Components/SaveFailedNotice';
+import { useSaveFailure } from '../../Hooks/useSaveFailure';
 import { useSettings } from '../../Hooks/useSettings';
 
 function NoHomeCurrencyState() {
   const { t } = useTranslation();
   const { saveSettings } = useSettings();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
-
-  async function handleSelect(homeCurrency) {
-    const { error } = await saveSettings({ homeCurrency });
-    setHasSaveFailed(Boolean(error));
-  }
+  const { hasSaveFailed, handleSaveResult } = useSaveFailure();
 
   return (
     <>
@@ -28,14 +24,14 @@ function NoHomeCurrencyState() {
           label={t('rates.noHomeCurrency.action')}
           onPress={() => setIsSheetVisible(true)}
         />
-        {hasSaveFailed && (
-          <Notice tone="error" message={t('common.saveFailed')} />
-        )}
+        {hasSaveFailed && <SaveFailedNotice />}
       </EmptyState>
       <CurrencySheet
         title={t('settings.homeCurrency')}
         isVisible={isSheetVisible}
-        onSelect={handleSelect}
+        onSelect={homeCurrency =>
+          saveSettings({ homeCurrency }).then(handleSaveResult)
+        }
         onClose={() => setIsSheetVisible(false)}
       />
     </>

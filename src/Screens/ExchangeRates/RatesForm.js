@@ -6,8 +6,8 @@ import AppText from '../../Components/AppText';
 import Button from '../../Components/Button';
 import ConfirmDialog from '../../Components/ConfirmDialog';
 import Footnote from '../../Components/Footnote';
-import Notice from '../../Components/Notice';
 import Panel from '../../Components/Panel';
+import SaveFailedNotice from '../../Components/SaveFailedNotice';
 import ScreenLayout from '../../Components/ScreenLayout';
 import { useConfirmDialog } from '../../Hooks/useConfirmDialog';
 import { useDiscardGuard } from '../../Hooks/useDiscardGuard';
@@ -52,7 +52,7 @@ function RatesForm({ header }) {
 
   const footer = (
     <>
-      {errors.root && <Notice tone="error" message={t('common.saveFailed')} />}
+      {errors.root && <SaveFailedNotice />}
       <Button
         label={t('common.save')}
         isBusy={isSubmitting}

@@ -4,6 +4,7 @@ import Footnote from '../../Components/Footnote';
 import Icon from '../../Components/Icon';
 import ListSection from '../../Components/ListSection';
 import Notice from '../../Components/Notice';
+import SaveFailedNotice from '../../Components/SaveFailedNotice';
 import ScreenLayout from '../../Components/ScreenLayout';
 import ToggleRow from '../../Components/ToggleRow';
 import { useBackupImport } from '../../Hooks/useBackupImport';
@@ -57,9 +58,7 @@ function ImportPreview({ header, backup, onImported }) {
 
   const footer = (
     <>
-      {importStatus === 'failed' && (
-        <Notice tone="error" message={t('common.saveFailed')} />
-      )}
+      {importStatus === 'failed' && <SaveFailedNotice />}
       <Button
         label={getImportLabel(selectedCount, includesSettings, t)}
         isDisabled={selectedCount === 0 && !includesSettings}

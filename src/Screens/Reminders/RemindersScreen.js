@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Footnote from '../../Components/Footnote';
 import Icon from '../../Components/Icon';
 import ListRow from '../../Components/ListRow';
 import ListSection from '../../Components/ListSection';
-import Notice from '../../Components/Notice';
+import SaveFailedNotice from '../../Components/SaveFailedNotice';
 import ScreenHeader from '../../Components/ScreenHeader';
 import ScreenLayout from '../../Components/ScreenLayout';
 import { REMINDER_LEAD_DAYS } from '../../Constants/enums';
 import { useReminders } from '../../Hooks/useReminders';
+import { useSaveFailure } from '../../Hooks/useSaveFailure';
 import BlockedPanel from './BlockedPanel';
 import UpcomingReminders from './UpcomingReminders';
 
@@ -36,12 +36,7 @@ function RemindersScreen() {
   const { t } = useTranslation();
   const { leadDays, status, isBlocked, reminders, saveLeadDays } =
     useReminders();
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
-
-  async function handleSelect(option) {
-    const { error } = await saveLeadDays(option);
-    setHasSaveFailed(Boolean(error));
-  }
+  const { hasSaveFailed, handleSaveResult } = useSaveFailure();
 
   return (
     <ScreenLayout header={<ScreenHeader title={t('reminders.title')} />}>
@@ -52,13 +47,11 @@ function RemindersScreen() {
             key={String(option)}
             leadDays={option}
             isSelected={option === leadDays}
-            onPress={() => handleSelect(option)}
+            onPress={() => saveLeadDays(option).then(handleSaveResult)}
           />
         ))}
       </ListSection>
-      {hasSaveFailed && (
-        <Notice tone="error" message={t('common.saveFailed')} />
-      )}
+      {hasSaveFailed && <SaveFailedNotice />}
       {status === 'off' && <Footnote>{t('reminders.offHint')}</Footnote>}
       {status === 'scheduled' && <UpcomingReminders reminders={reminders} />}
     </ScreenLayout>

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Notice from '../../Components/Notice';
+import SaveFailedNotice from '../../Components/SaveFailedNotice';
 import ScreenHeader from '../../Components/ScreenHeader';
 import ScreenLayout from '../../Components/ScreenLayout';
+import { useSaveFailure } from '../../Hooks/useSaveFailure';
 import AboutSection from './AboutSection';
 import DataSection from './DataSection';
 import DisplaySection from './DisplaySection';
@@ -11,17 +11,12 @@ import SubscriptionSection from './SubscriptionSection';
 
 function SettingsScreen() {
   const { t } = useTranslation();
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const handleSaveResult = ({ error }) => setHasSaveFailed(Boolean(error));
+  const { hasSaveFailed, handleSaveResult, dismissSaveFailure } =
+    useSaveFailure();
 
   // The footer keeps the failure in view at any scroll position.
   const failureNotice = hasSaveFailed && (
-    <Notice
-      tone="error"
-      message={t('common.saveFailed')}
-      actionIcon="close"
-      onPress={() => setHasSaveFailed(false)}
-    />
+    <SaveFailedNotice onDismiss={dismissSaveFailure} />
   );
 
   return (
