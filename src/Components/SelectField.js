@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import { useThemedStyles } from '../Hooks/useTheme';
 import { spacing } from '../theme';
 import AppText from './AppText';
-import FormField, { createFieldBoxStyles } from './FormField';
+import { createFieldBoxStyles } from './fieldBoxStyles';
+import FormField from './FormField';
 import Icon from './Icon';
 import Touchable from './Touchable';
 

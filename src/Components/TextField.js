@@ -3,7 +3,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useIpMask } from '../Hooks/useIpMask';
 import { useTheme, useThemedStyles } from '../Hooks/useTheme';
 import { maxFontScales, sizes, spacing, typography } from '../theme';
-import FormField, { createFieldBoxStyles } from './FormField';
+import { createFieldBoxStyles } from './fieldBoxStyles';
+import FormField from './FormField';
 
 /**
  * A labelled input; other props, ref included, go to the TextInput. While

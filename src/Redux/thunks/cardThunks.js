@@ -20,17 +20,12 @@ import {
   cardsReordered,
   cardVisibilityChanged,
 } from '../slices/recordsSlice';
+import { createChangeThunk } from './changeThunk';
 import { mergeSettings } from './settingsThunks';
 
 // These thunks resolve to {} or { error }, with the state unchanged. `error` is
 // 'storage', 'keychain', 'card_limit', 'card_missing' or 'invalid_data'.
 // The exception is saveCard's 'key_not_stored', which follows a stored edit.
-
-/** A thunk that runs `change(state, extraArgument)` after earlier changes. */
-function createChangeThunk(change) {
-  return (_dispatch, getState, extraArgument) =>
-    extraArgument.enqueueChange(() => change(getState(), extraArgument));
-}
 
 function selectNextSortIndex(state) {
   const sortIndexes = selectOrderedCards(state).map(card => card.sortIndex);

@@ -1,6 +1,7 @@
 import { isValidRecord, settingsSchema } from '../../Storage/recordSchemas';
 import { selectSettings } from '../selectors';
 import { settingsChanged } from '../slices/recordsSlice';
+import { createChangeThunk } from './changeThunk';
 
 const NO_RATES = { lastRatesJson: null, ratesFetchedAt: null };
 
@@ -15,11 +16,10 @@ export function mergeSettings(settings, changes) {
 }
 
 export function updateSettings(changes) {
-  return (_dispatch, getState, { enqueueChange, persistence }) =>
-    enqueueChange(() => {
-      const settings = mergeSettings(selectSettings(getState()), changes);
-      return isValidRecord(settingsSchema, settings)
-        ? persistence.commitAction(settingsChanged(settings))
-        : { error: 'invalid_data' };
-    });
+  return createChangeThunk((state, { persistence }) => {
+    const settings = mergeSettings(selectSettings(state), changes);
+    return isValidRecord(settingsSchema, settings)
+      ? persistence.commitAction(settingsChanged(settings))
+      : { error: 'invalid_data' };
+  });
 }

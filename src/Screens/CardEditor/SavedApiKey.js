@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../Components/AppText';
-import FormField, { createFieldBoxStyles } from '../../Components/FormField';
+import { createFieldBoxStyles } from '../../Components/fieldBoxStyles';
+import FormField from '../../Components/FormField';
 import Icon from '../../Components/Icon';
 import IconButton from '../../Components/IconButton';
 import { useThemedStyles } from '../../Hooks/useTheme';
