@@ -1,85 +1,68 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
-import { startPreviewSession } from '../../scripts/previewSession.mjs';
+import { test } from 'node:test';
+import { dropCard, getCard, liftCard } from '../../scripts/cardDrag.mjs';
+import { openApp } from './openApp.mjs';
 
-// The grid ignores a drag until it has measured its items.
-const GRID_MEASUREMENT_MS = 1500;
-const HOLD_MS = 600;
-const ANIMATION_MS = 800;
-
-let session;
-
-before(async () => {
-  session = await startPreviewSession();
-});
-
-after(() => session.close());
-
-const getCard = (page, name) =>
-  page.getByRole('button', { name: new RegExp(`^${name},`) });
+const INITIAL_ORDER = ['DeepSeek', 'Team relay', 'Claude', 'ChatGPT'];
+const DRAGGED_ORDER = ['DeepSeek', 'Team relay', 'ChatGPT', 'Claude'];
 
 async function getNamesFromTop(page) {
-  const names = ['DeepSeek', 'Team relay', 'Claude', 'ChatGPT'];
   const tops = {};
-  for (const name of names) {
+  for (const name of INITIAL_ORDER) {
     tops[name] = (await getCard(page, name).boundingBox()).y;
   }
-  return names.sort((first, second) => tops[first] - tops[second]);
+  return INITIAL_ORDER.toSorted((first, second) => tops[first] - tops[second]);
 }
 
-async function liftCard(page, name) {
-  await page.waitForTimeout(GRID_MEASUREMENT_MS);
-  await getCard(page, name).hover();
-  await page.mouse.down();
-  await page.waitForTimeout(HOLD_MS);
-}
-
-async function dropOnCard(page, name) {
-  const { x, y, width } = await getCard(page, name).boundingBox();
+/** Moves the lifted ChatGPT card to `targetName`, displacing Claude, and drops it. */
+async function dropChatGptOn(page, targetName) {
+  const claudeCard = getCard(page, 'Claude');
+  const claudeBox = await claudeCard.boundingBox();
+  const { x, y, width } = await getCard(page, targetName).boundingBox();
   await page.mouse.move(x + width / 2, y + 10, { steps: 20 });
-  await page.waitForTimeout(ANIMATION_MS);
-  await page.mouse.up();
-  await page.waitForTimeout(ANIMATION_MS);
+  await page.waitForFunction(
+    ([element, box]) =>
+      element.getBoundingClientRect().y > box.y + box.height / 2,
+    [await claudeCard.elementHandle(), claudeBox],
+  );
+  await dropCard(getCard(page, 'ChatGPT'));
 }
 
-test('check 12: a dragged order survives a reload, with favourites first', async () => {
-  const { page, errors } = await session.openApp('scenario=populated');
+const readStoredCards = page =>
+  page.evaluate(() => window.preview.dependencies.storage.entries.get('cards'));
 
-  await liftCard(page, 'ChatGPT');
-  await dropOnCard(page, 'DeepSeek');
+test('check 12: a dragged order survives a reload, with favourites first', async context => {
+  const page = await openApp(context, 'scenario=populated');
+  const storedCards = await readStoredCards(page);
+
+  await liftCard(getCard(page, 'ChatGPT'));
+  await dropChatGptOn(page, 'DeepSeek');
+  await page.waitForFunction(
+    text => window.preview.dependencies.storage.entries.get('cards') !== text,
+    storedCards,
+  );
   await page.reload();
 
-  assert.deepEqual(await getNamesFromTop(page), [
-    'DeepSeek',
-    'Team relay',
-    'ChatGPT',
-    'Claude',
-  ]);
-  assert.deepEqual(errors, []);
+  assert.deepEqual(await getNamesFromTop(page), DRAGGED_ORDER);
 });
 
-test('a refresh during a drag does not disturb it', async () => {
-  const { page } = await session.openApp('scenario=populated');
+test('a refresh during a drag does not cancel it', async context => {
+  const page = await openApp(context, 'scenario=populated');
 
-  await liftCard(page, 'ChatGPT');
+  await liftCard(getCard(page, 'ChatGPT'));
   await page.evaluate(() => window.preview.pullToRefresh());
   await getCard(page, 'ChatGPT').getByText(/\d ms/).waitFor();
-  await dropOnCard(page, 'Claude');
+  await dropChatGptOn(page, 'Claude');
 
-  assert.deepEqual(await getNamesFromTop(page), [
-    'DeepSeek',
-    'Team relay',
-    'ChatGPT',
-    'Claude',
-  ]);
+  assert.deepEqual(await getNamesFromTop(page), DRAGGED_ORDER);
 });
 
-test('releasing a long press does not open the card', async () => {
-  const { page } = await session.openApp('scenario=populated');
+test('releasing a long press does not open the card', async context => {
+  const page = await openApp(context, 'scenario=populated');
+  const card = getCard(page, 'Claude');
 
-  await liftCard(page, 'Claude');
-  await page.mouse.up();
-  await page.waitForTimeout(ANIMATION_MS);
+  await liftCard(card);
+  await dropCard(card);
 
   assert.equal(await page.getByRole('button', { name: 'Back' }).count(), 0);
 });

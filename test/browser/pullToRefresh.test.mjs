@@ -1,18 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
-import { startPreviewSession } from '../../scripts/previewSession.mjs';
+import { test } from 'node:test';
+import { getCard } from '../../scripts/cardDrag.mjs';
+import { openApp } from './openApp.mjs';
 
-let session;
-
-before(async () => {
-  session = await startPreviewSession();
-});
-
-after(() => session.close());
-
-test('pull to refresh checks over HTTP, and a reload keeps the result', async () => {
-  const { page, errors } = await session.openApp('scenario=populated');
-  const chatGptCard = page.getByRole('button', { name: /^ChatGPT/ });
+test('pull to refresh checks over HTTP, and a reload keeps the result', async context => {
+  const page = await openApp(context, 'scenario=populated');
+  const chatGptCard = getCard(page, 'ChatGPT');
   await chatGptCard.getByText('Timed out').waitFor();
 
   await page.evaluate(() => window.preview.pullToRefresh());
@@ -30,5 +23,4 @@ test('pull to refresh checks over HTTP, and a reload keeps the result', async ()
   await page.reload();
 
   assert.equal(await chatGptCard.getByText(/\d ms/).innerText(), latencyText);
-  assert.deepEqual(errors, []);
 });
