@@ -1,4 +1,5 @@
-export function createFakeClipboard({ text = '' } = {}) {
+export function createFakeClipboard() {
+  let text = '';
   return {
     getString: async () => text,
     setString(value) {

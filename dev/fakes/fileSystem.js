@@ -4,11 +4,9 @@ import { addFailureInjection } from './failureInjection';
  * In-memory file dialogs. `setPickedText(text)` sets the file that the next
  * pick returns; with null, the default, the pick is cancelled.
  */
-export function createFakeFileSystem({
-  pickedText = null,
-  isSaveCancelled = false,
-} = {}) {
+export function createFakeFileSystem({ isSaveCancelled = false } = {}) {
   const savedFiles = [];
+  let pickedText = null;
 
   return {
     savedFiles,

@@ -142,18 +142,22 @@ export function buildStoredData({
   entitlement,
   rawEntries = {},
 } = {}) {
-  const collect = name => services.flatMap(service => service[name] ?? []);
+  const collectRecords = name =>
+    services.flatMap(service => service[name] ?? []);
   const values = {
     schemaVersion: 1,
-    cards: collect('card').map((card, sortIndex) => ({ sortIndex, ...card })),
-    plans: collect('plan'),
-    credentials: collect('credential'),
-    checkConfigs: collect('checkConfig'),
-    balanceSnapshots: collect('snapshot'),
-    spendRecords: collect('spendRecord'),
+    cards: collectRecords('card').map((card, sortIndex) => ({
+      sortIndex,
+      ...card,
+    })),
+    plans: collectRecords('plan'),
+    credentials: collectRecords('credential'),
+    checkConfigs: collectRecords('checkConfig'),
+    balanceSnapshots: collectRecords('snapshot'),
+    spendRecords: collectRecords('spendRecord'),
     settings: { ...DEFAULT_SETTINGS, ...settings },
     entitlement: { ...buildEntitlement(billingState), ...entitlement },
-    ...partitionResults(collect('results')),
+    ...partitionResults(collectRecords('results')),
   };
 
   return {

@@ -7,7 +7,7 @@ import {
   listTypicalServices,
 } from './serviceOptions';
 
-const createPopulated = () => ({
+const createPopulatedScenario = () => ({
   serviceOptions: listTypicalServices(),
   billingState: 'trial',
   settings: {
@@ -18,7 +18,7 @@ const createPopulated = () => ({
 });
 
 // Without refreshOnOpen, each card stays in its seeded state.
-const createShowcase = serviceOptions => ({
+const createIdleScenario = serviceOptions => ({
   serviceOptions,
   billingState: 'active',
   settings: { refreshOnOpen: false },
@@ -26,7 +26,7 @@ const createShowcase = serviceOptions => ({
 
 const SCENARIOS = {
   empty: () => ({ serviceOptions: [] }),
-  populated: createPopulated,
+  populated: createPopulatedScenario,
   free: () => ({ serviceOptions: listTypicalServices().slice(0, 3) }),
   lapsed: () => ({
     serviceOptions: listTypicalServices().map(options => ({
@@ -36,23 +36,23 @@ const SCENARIOS = {
     billingState: 'lapsed',
   }),
   'fixed-rates': () => ({
-    ...createPopulated(),
+    ...createPopulatedScenario(),
     settings: { homeCurrency: 'EUR' },
     hasFixedRates: true,
   }),
-  relays: () => createShowcase(listRelayServices()),
-  extremes: () => createShowcase(listExtremeServices()),
-  many: () => createShowcase(listManyServices()),
+  relays: () => createIdleScenario(listRelayServices()),
+  extremes: () => createIdleScenario(listExtremeServices()),
+  many: () => createIdleScenario(listManyServices()),
   'read-failure': () => ({
-    ...createPopulated(),
+    ...createPopulatedScenario(),
     failingStorageMethods: READ_METHODS,
   }),
   'newer-version': () => ({
-    ...createPopulated(),
+    ...createPopulatedScenario(),
     rawEntries: { schemaVersion: '999' },
   }),
   'corrupt-data': () => ({
-    ...createPopulated(),
+    ...createPopulatedScenario(),
     rawEntries: { plans: '[{"cardId":' },
   }),
 };

@@ -1,12 +1,12 @@
-const META = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
-const AOSP = 'Copyright The Android Open Source Project';
+const META_NOTICE = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
+const AOSP_NOTICE = 'Copyright The Android Open Source Project';
 
 // Native libraries that React Native's podspecs and the Gradle files link.
 // Each notice is from the project's licence file or source headers, without a
 // year where that depends on the linked version.
 // Boost is omitted: its licence requires no notice in a compiled app.
 const NATIVE_LIBRARIES = [
-  ['AndroidX', 'Apache-2.0', AOSP],
+  ['AndroidX', 'Apache-2.0', AOSP_NOTICE],
   [
     'Apache Commons Lang',
     'Apache-2.0',
@@ -29,25 +29,25 @@ const NATIVE_LIBRARIES = [
     'MIT',
     'Copyright (c) 2012 - present, Victor Zverovich and {fmt} contributors',
   ],
-  ['Folly', 'Apache-2.0', META],
-  ['Fresco', 'MIT', META],
+  ['Folly', 'Apache-2.0', META_NOTICE],
+  ['Fresco', 'MIT', META_NOTICE],
   ['glog', 'BSD-3-Clause', 'Copyright (c) Google Inc. All rights reserved.'],
   ['Guava', 'Apache-2.0', 'Copyright The Guava Authors'],
-  ['Hermes', 'MIT', META],
+  ['Hermes', 'MIT', META_NOTICE],
   [
     'Kotlin and kotlinx.coroutines',
     'Apache-2.0',
     'Copyright JetBrains s.r.o. and Kotlin Programming Language contributors.',
   ],
-  ['Material Components for Android', 'Apache-2.0', AOSP],
+  ['Material Components for Android', 'Apache-2.0', AOSP_NOTICE],
   ['OkHttp and Okio', 'Apache-2.0', 'Copyright Square, Inc.'],
   [
     'SocketRocket',
     'BSD-3-Clause',
     'Copyright (c) 2016-present, Facebook, Inc. All rights reserved.',
   ],
-  ['SoLoader', 'Apache-2.0', META],
-  ['Yoga', 'MIT', META],
+  ['SoLoader', 'Apache-2.0', META_NOTICE],
+  ['Yoga', 'MIT', META_NOTICE],
 ].map(([name, license, notice]) => ({ name, license, notice }));
 
 const ASSETS = [
