@@ -58,7 +58,10 @@ test('registers the app under the name in app.json', () => {
 });
 
 test('shows the cards in the AsyncStorage database', async () => {
-  await launchApp([buildService({ name: 'Stored card' })]);
+  // The transports are the real ones, so the card has no key and no endpoint.
+  await launchApp([
+    buildService({ providerId: 'custom', name: 'Stored card' }),
+  ]);
   expect(screen.getByRole('button', { name: /Stored card/ })).toBeOnTheScreen();
 });
 

@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { fetchBalance } from '../../src/Api/balanceApi';
 import { ProviderKind } from '../../src/Constants/enums';
 import { API_KEY } from '../support/balanceFixtures';
+import { startLoopbackServer } from '../support/loopbackServer';
 
 const BODY = JSON.stringify({
   isValid: true,
@@ -10,12 +9,8 @@ const BODY = JSON.stringify({
   balance: 3,
 });
 
-let server;
-
 async function readFromServer(handleRequest, fetchImplementation = fetch) {
-  server = createServer(handleRequest).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const baseUrl = `http://127.0.0.1:${server.address().port}`;
+  const baseUrl = await startLoopbackServer(handleRequest);
   return fetchBalance(
     { providerKind: ProviderKind.RELAY, baseUrl, apiKey: API_KEY },
     { fetch: fetchImplementation },
@@ -34,11 +29,7 @@ beforeEach(() => {
   });
 });
 
-afterEach(async () => {
-  jest.useRealTimers();
-  server.closeAllConnections();
-  await once(server.close(), 'close');
-});
+afterEach(() => jest.useRealTimers());
 
 test('reads a complete response', async () => {
   const reading = await readFromServer((_request, response) =>

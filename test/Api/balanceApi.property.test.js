@@ -9,7 +9,7 @@ import {
 
 const RESPONSE_TEXT = 'secret response text';
 
-const leaf = fc.oneof(
+const leafArbitrary = fc.oneof(
   fc.jsonValue({ maxDepth: 1 }),
   fc.double({ noNaN: true, noDefaultInfinity: true }),
   fc.constantFrom(
@@ -31,40 +31,42 @@ const leaf = fc.oneof(
 
 /** An object with the listed fields, each holding any JSON value. */
 function createRecord(fieldNames, nestedFields) {
-  const fields = fieldNames.split(' ').map(name => [name, leaf]);
+  const fields = fieldNames.split(' ').map(name => [name, leafArbitrary]);
   return fc.record({ ...Object.fromEntries(fields), ...nestedFields });
 }
 
-const orAnyValue = arbitrary =>
-  fc.oneof({ arbitrary, weight: 4 }, { arbitrary: leaf, weight: 1 });
+const mixWithAnyValue = arbitrary =>
+  fc.oneof({ arbitrary, weight: 4 }, { arbitrary: leafArbitrary, weight: 1 });
 const createList = arbitrary =>
-  orAnyValue(fc.array(orAnyValue(arbitrary), { maxLength: 3 }));
+  mixWithAnyValue(fc.array(mixWithAnyValue(arbitrary), { maxLength: 3 }));
 
 // Random JSON rarely passes a shape check, so this body has every format's fields.
-const plausibleBody = createRecord(
+const bodyArbitrary = createRecord(
   'mode balance remaining expires_at hard_limit_usd access_until total_usage total_used availableBalance error message',
   {
-    isValid: orAnyValue(fc.constant(true)),
+    isValid: mixWithAnyValue(fc.constant(true)),
     code: fc.constantFrom(0, 20000, true),
-    quota: orAnyValue(createRecord('limit used remaining')),
+    quota: mixWithAnyValue(createRecord('limit used remaining')),
     rate_limits: createList(
       createRecord('window limit used remaining reset_at'),
     ),
-    subscription: orAnyValue(createRecord('daily_limit_usd daily_usage_usd')),
+    subscription: mixWithAnyValue(
+      createRecord('daily_limit_usd daily_usage_usd'),
+    ),
     balance_infos: createList(
       createRecord('currency total_balance total_available frozen_balance'),
     ),
-    info: orAnyValue(
+    info: mixWithAnyValue(
       createRecord(
         'spend max_budget budget_duration budget_reset_at expires litellm_budget_table',
       ),
     ),
-    data: orAnyValue(
+    data: mixWithAnyValue(
       createRecord(
         'quota_per_unit usd_exchange_rate total_granted total_used total_available unlimited_quota expires_at limit limit_remaining limit_reset usage effective_budget total_credits total_usage available_balance totalBalance',
         {
           object: fc.constant('token_usage'),
-          quota_display_type: orAnyValue(fc.constant('CNY')),
+          quota_display_type: mixWithAnyValue(fc.constant('CNY')),
           user_quota: createRecord('total_available'),
         },
       ),
@@ -82,7 +84,7 @@ test.each(FORMATS)(
   'no JSON body makes $id throw, return NaN or leak text',
   async ({ id, hostnames }) => {
     const property = fc.asyncProperty(
-      orAnyValue(plausibleBody),
+      mixWithAnyValue(bodyArbitrary),
       fc.constantFrom(200, 200, 200, 401),
       async (body, status) => {
         const reading = await getReading(

@@ -2,9 +2,9 @@ import { fetchBalance } from '../../src/Api/balanceApi';
 import { ProviderKind } from '../../src/Constants/enums';
 import {
   API_KEY,
-  createNewApiRoutes,
   createOneApiRoutes,
   createSub2apiRoutes,
+  createUnlimitedRoutes,
   getReading,
   HTML_PAGE,
   readRelay,
@@ -12,7 +12,6 @@ import {
   STATUS_PATH,
   TOKEN_PATH,
   UNAUTHORIZED,
-  UNLIMITED_SENTINEL,
 } from '../support/balanceFixtures';
 
 const DEEPSEEK_CARD = { providerKind: ProviderKind.DEEPSEEK, apiKey: API_KEY };
@@ -171,7 +170,7 @@ describe('timeout', () => {
 
   test('of the token route retains the billing result', async () => {
     const routes = {
-      ...createNewApiRoutes({ limit: UNLIMITED_SENTINEL }),
+      ...createUnlimitedRoutes(),
       [TOKEN_PATH]: { delayMs: Infinity },
     };
     expect((await advanceToTimeout(getReading(routes))).used).toBe(12.5);

@@ -58,6 +58,7 @@ describe.each([
 describe('roots', () => {
   test('a base URL that ends in /v1 never requests /v1/v1', async () => {
     const { paths } = await readRelay({}, { baseUrl: `${RELAY_URL}/v1/` });
+    expect(paths).toContain('/v1/usage');
     expect(paths.join()).not.toContain('/v1/v1');
   });
 

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
+import { createNodeRequest } from '../../dev/fakes/nodeXmlHttpRequest';
 import { createConnectionChecker } from '../../src/Api/connectionCheckApi';
 import { startLoopbackServer } from '../support/loopbackServer';
-import { createNodeRequest } from '../support/nodeXmlHttpRequest';
 
 const checkConnection = createConnectionChecker(() =>
   createNodeRequest({ cookie: 'session=1' }),

@@ -2,7 +2,7 @@ import {
   createLimitedFetch,
   createRequestLimiter,
 } from '../../src/Api/requestLimiter';
-import { createBlockedMock, flushPromises } from '../support/launchStore';
+import { createBlockedMock, flushPromises } from '../support/promises';
 
 function startTasks(limitRequest, count, getHost, task) {
   return Array.from({ length: count }, (_, index) =>

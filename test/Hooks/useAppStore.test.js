@@ -11,11 +11,8 @@ import {
   selectToday,
 } from '../../src/Redux/selectors';
 import { changeAppState, reopenApp, resetAppState } from '../support/appState';
-import {
-  createBlockedMock,
-  createStoreDependencies,
-  flushPromises,
-} from '../support/launchStore';
+import { createStoreDependencies } from '../support/launchStore';
+import { createBlockedMock, flushPromises } from '../support/promises';
 
 const HOUR_MS = 3600000;
 const services = [{ id: 'a', apiKey: TEST_API_KEYS.valid }];
@@ -92,7 +89,7 @@ test('launch refreshes nothing when the device then reports offline', async () =
 });
 
 describe('when the network returns', () => {
-  async function reconnect({ networkStatus }) {
+  async function reconnectNetwork({ networkStatus }) {
     for (const isOnline of [false, true]) {
       networkStatus.setOnline(isOnline);
       await flushPromises();
@@ -122,7 +119,7 @@ describe('when the network returns', () => {
   ])('a launch refresh that %s is repeated', async (_, prepareDependencies) => {
     const app = await renderAppStore({}, prepareDependencies);
 
-    await reconnect(app);
+    await reconnectNetwork(app);
 
     expect(app.select(selectSnapshot, 'a').status).toBe('ok');
     expect(app.select(selectLatestResult, 'a').outcome).toBe('ok');
@@ -131,7 +128,7 @@ describe('when the network returns', () => {
   test('a launch refresh that succeeded is not repeated', async () => {
     const app = await renderAppStore();
 
-    await reconnect(app);
+    await reconnectNetwork(app);
 
     expect(app.fetch).toHaveBeenCalledTimes(1);
   });
@@ -142,7 +139,7 @@ describe('when the network returns', () => {
     );
     await changeAppState('background');
 
-    await reconnect(app);
+    await reconnectNetwork(app);
 
     expect(app.fetch).not.toHaveBeenCalled();
   });

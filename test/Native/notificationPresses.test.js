@@ -1,3 +1,5 @@
+import { flushPromises } from '../support/promises';
+
 jest.mock('react-native-notify-kit', () =>
   require('react-native-notify-kit/jest-mock'),
 );
@@ -19,10 +21,6 @@ function launchApp({ initialPress = null } = {}) {
     return handleEvent({ type: EventType[type], detail: { notification } });
   };
   return { subscribeToPress, emitEvent, listener: jest.fn() };
-}
-
-function flushPromises() {
-  return new Promise(setImmediate);
 }
 
 test.each(['onForegroundEvent', 'onBackgroundEvent'])(

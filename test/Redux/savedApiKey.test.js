@@ -11,14 +11,9 @@ import {
 } from '../../src/Redux/thunks/balanceThunks';
 import { importCards, saveCard } from '../../src/Redux/thunks/cardThunks';
 import { cleanUpStorage } from '../../src/Redux/thunks/lifecycleThunks';
-import {
-  createBlockedMock,
-  createDraft,
-  createImport,
-  flushPromises,
-  launchStore,
-  listKeys,
-} from '../support/launchStore';
+import { createDraft, createImport, launchStore } from '../support/launchStore';
+import { createBlockedMock, flushPromises } from '../support/promises';
+import { listKeys } from '../support/storedData';
 
 const relay = { id: 'a', providerId: 'relay', baseUrl: MOCK_URLS.oneApi };
 const savedEntry = { origin: MOCK_URLS.oneApi, apiKey: TEST_API_KEYS.valid };

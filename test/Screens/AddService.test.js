@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { enterText, pressButton } from '../support/userActions';
 
-async function searchFor(query) {
+async function searchProviders(query) {
   await renderApp();
   await pressButton('Add a service');
   await enterText('Search providers', query);
 }
 
 test('a search leaves out providers that do not match', async () => {
-  await searchFor('anthropic');
+  await searchProviders('anthropic');
 
   expect(screen.getByRole('button', { name: 'Claude' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'ChatGPT' })).toBeNull();
@@ -17,7 +17,7 @@ test('a search leaves out providers that do not match', async () => {
 });
 
 test('a provider prefills the name and the check endpoint', async () => {
-  await searchFor('');
+  await searchProviders('');
   await pressButton('Claude');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Claude');
@@ -27,7 +27,7 @@ test('a provider prefills the name and the check endpoint', async () => {
 });
 
 test("a supported relay's name offers the relay card under that name", async () => {
-  await searchFor('lite llm');
+  await searchProviders('lite llm');
   await pressButton('OpenAI-compatible relay, Quota and usage from LiteLLM');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('LiteLLM');
@@ -35,7 +35,7 @@ test("a supported relay's name offers the relay card under that name", async () 
 });
 
 test('a query without a match becomes the name of a custom service', async () => {
-  await searchFor(' Acme Assistant ');
+  await searchProviders(' Acme Assistant ');
   await pressButton('Custom service, Add “Acme Assistant”');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Acme Assistant');

@@ -67,7 +67,7 @@ test('announces a repeated failure again', async () => {
   );
 });
 
-test('ages the updated time', async () => {
+test('updates the relative time of the last refresh', async () => {
   await renderCardDetail({ apiKey });
   await pressButton('Refresh');
   await advanceTime(3 * 60 * 1000);

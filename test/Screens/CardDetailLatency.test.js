@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TIMEOUT_RESULT } from '../../dev/scenarios/serviceHistory';
 import {
   getTileValues,
   getTimeHoursAgo,
   renderCardDetail,
-  TIMEOUT,
 } from '../support/cardDetail';
 import { openCard, pressButton, pressControl } from '../support/userActions';
 
@@ -58,7 +58,7 @@ test('starts empty and shows the first result when it arrives', async () => {
   expect(screen.getByText('142 ms · 09:41')).toBeOnTheScreen();
 });
 
-test('places points by their time', async () => {
+test('positions points by their time', async () => {
   await renderChart([createResult(18), createResult(17), createResult(6)]);
   expect(listPoints().map(point => Math.round(point.props.cx))).toEqual([
     67, 77, 187,
@@ -68,7 +68,7 @@ test('places points by their time', async () => {
 test('marks a failure and breaks the line instead of drawing 0 ms', async () => {
   await renderChart([
     createResult(9),
-    createResult(6, TIMEOUT),
+    createResult(6, TIMEOUT_RESULT),
     createResult(3),
   ]);
   expect(listPoints()).toHaveLength(2);
@@ -79,7 +79,7 @@ test('marks a failure and breaks the line instead of drawing 0 ms', async () => 
 });
 
 test('draws no line when every check failed', async () => {
-  await renderChart([createResult(6, TIMEOUT)]);
+  await renderChart([createResult(6, TIMEOUT_RESULT)]);
   expect(screen.queryByTestId('latency-line')).toBeNull();
   expect(getStatistics()).toEqual(['—', '—', '0%']);
   expect(screen.getByLabelText(/No check got a response/)).toBeOnTheScreen();
@@ -88,7 +88,7 @@ test('draws no line when every check failed', async () => {
 test('reads the nearest value on touch and drag', async () => {
   await renderChart([
     createResult(18, { durationMs: 305 }),
-    createResult(6, TIMEOUT),
+    createResult(6, TIMEOUT_RESULT),
     createResult(1),
   ]);
 
@@ -102,7 +102,7 @@ test('reads the nearest value on touch and drag', async () => {
 test('summarizes the selected range for screen readers', async () => {
   await renderHistory([
     createResult(200),
-    createResult(100, TIMEOUT),
+    createResult(100, TIMEOUT_RESULT),
     createResult(50, { durationMs: 300 }),
     createResult(1),
   ]);
@@ -124,6 +124,7 @@ test('draws 5,000 results as at most 49 points', async () => {
   );
   await pressControl('radio', '7 days');
 
+  expect(listPoints()).not.toHaveLength(0);
   expect(listPoints().length).toBeLessThanOrEqual(49);
   expect(getStatistics()).toEqual(['51 ms', '95 ms', '100%']);
 });

@@ -4,8 +4,8 @@ import { TEST_API_KEYS } from '../../dev/testApiKeys';
 import {
   openNewCardEditor,
   openSavedCardEditor,
-  readRecords,
 } from '../support/editorActions';
+import { readStored } from '../support/storedData';
 import { enterText, pressButton, pressControl } from '../support/userActions';
 
 const RELAY = 'OpenAI-compatible relay';
@@ -24,14 +24,22 @@ describe('a new key', () => {
     expect(screen.queryByText('Credentials')).toBeNull();
   });
 
-  test('can be pasted, and is masked until shown', async () => {
+  test('is pasted without surrounding whitespace', async () => {
     const { clipboard } = await openNewCardEditor('DeepSeek');
-    const input = screen.getByLabelText('API key');
     clipboard.setString(` ${TEST_API_KEYS.valid}\n`);
     await pressButton('Paste key');
-    expect(input).toHaveDisplayValue(TEST_API_KEYS.valid);
-    expect(input).toHaveProp('secureTextEntry', true);
 
+    expect(screen.getByLabelText('API key')).toHaveDisplayValue(
+      TEST_API_KEYS.valid,
+    );
+  });
+
+  test('is masked until shown', async () => {
+    const { clipboard } = await openNewCardEditor('DeepSeek');
+    const input = screen.getByLabelText('API key');
+    clipboard.setString(TEST_API_KEYS.valid);
+    await pressButton('Paste key');
+    expect(input).toHaveProp('secureTextEntry', true);
     await pressButton('Show key');
 
     expect(input).toHaveProp('secureTextEntry', false);
@@ -46,17 +54,33 @@ describe('a new key', () => {
     expect(screen.getByDisplayValue(TEST_API_KEYS.valid)).toBeOnTheScreen();
   });
 
-  test('is stored only in the keychain and loads the balance at once', async () => {
+  test('is stored only in the keychain', async () => {
     const { keychain, storage } = await openNewCardEditor('DeepSeek');
     await enterText('API key', `Bearer ${TEST_API_KEYS.valid}`);
-    await enterText('Warn when the balance is below', '100');
     await pressButton('Save');
 
     expect([...keychain.entries.values()]).toEqual([
       { origin: 'https://api.deepseek.com', apiKey: TEST_API_KEYS.valid },
     ]);
-    expect(JSON.stringify([...storage.entries])).not.toContain('sk-test');
+    expect(JSON.stringify([...storage.entries])).not.toContain(
+      TEST_API_KEYS.valid,
+    );
+  });
+
+  test('loads the balance on Save', async () => {
+    await openNewCardEditor('DeepSeek');
+    await enterText('API key', TEST_API_KEYS.valid);
+    await pressButton('Save');
+
     expect(screen.getAllByText(/CN¥86\.40/)).not.toEqual([]);
+  });
+
+  test('has its balance compared with the entered threshold', async () => {
+    await openNewCardEditor('DeepSeek');
+    await enterText('API key', TEST_API_KEYS.valid);
+    await enterText('Warn when the balance is below', '100');
+    await pressButton('Save');
+
     expect(screen.getByText('Low balance')).toBeOnTheScreen();
   });
 });
@@ -68,7 +92,7 @@ describe('a saved key', () => {
     await pressButton('Save');
 
     expect(keychain.entries.size).toBe(1);
-    expect(readRecords(storage, 'balanceSnapshots')[0].remaining).toBe(7);
+    expect(readStored(storage, 'balanceSnapshots')[0].remaining).toBe(7);
     expect(fetch).not.toHaveBeenCalled();
   });
 
@@ -109,7 +133,7 @@ describe('a saved key', () => {
 
     expect(screen.getByText(/^The address changed/)).toBeOnTheScreen();
     expect(fetch).not.toHaveBeenCalled();
-    expect(readRecords(storage, 'credentials')[0].baseUrl).toBe(
+    expect(readStored(storage, 'credentials')[0].baseUrl).toBe(
       MOCK_URLS.oneApi,
     );
   });
@@ -146,8 +170,8 @@ describe('a replaced key whose last keychain write fails', () => {
     expect(
       screen.getByText(/^Your other changes were saved/),
     ).toBeOnTheScreen();
-    expect(readRecords(storage, 'cards')[0].name).toBe('Renamed');
-    expect(readRecords(storage, 'credentials')[0].hasKey).toBe(false);
+    expect(readStored(storage, 'cards')[0].name).toBe('Renamed');
+    expect(readStored(storage, 'credentials')[0].hasKey).toBe(false);
   });
 
   test('is stored by the next Save', async () => {

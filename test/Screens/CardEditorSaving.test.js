@@ -4,10 +4,10 @@ import { TEST_API_KEYS } from '../../dev/testApiKeys';
 import {
   openNewCardEditor,
   openSavedCardEditor,
-  readRecords,
 } from '../support/editorActions';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { enterText, pressButton } from '../support/userActions';
+import { readStored } from '../support/storedData';
+import { enterText, getHeading, pressButton } from '../support/userActions';
 
 const queryButton = name => screen.queryByRole('button', { name });
 
@@ -52,7 +52,7 @@ describe('Save', () => {
     fireEvent.press(saveButton);
     await advanceTime(1000);
 
-    expect(readRecords(storage, 'cards')).toHaveLength(1);
+    expect(readStored(storage, 'cards')).toHaveLength(1);
   });
 
   test.each([
@@ -65,14 +65,14 @@ describe('Save', () => {
     app[name].failOn(method);
     await pressButton('Save');
     expect(screen.getByText(message)).toBeOnTheScreen();
-    expect(readRecords(app.storage, 'cards')).toEqual([]);
+    expect(readStored(app.storage, 'cards')).toEqual([]);
     expect(app.keychain.entries.size).toBe(0);
 
     app[name].clearFailures();
     await pressButton('OK');
     await pressButton('Save');
 
-    const [card] = readRecords(app.storage, 'cards');
+    const [card] = readStored(app.storage, 'cards');
     expect(card.name).toBe('Work');
     expect(app.keychain.entries.get(card.id).apiKey).toBe(TEST_API_KEYS.valid);
   });
@@ -94,7 +94,7 @@ describe('an entitlement that lapses while the editor is open', () => {
     const { storage } = await saveAfterLapse();
     await pressButton('Not now');
 
-    expect(readRecords(storage, 'cards')).toHaveLength(3);
+    expect(readStored(storage, 'cards')).toHaveLength(3);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fourth');
   });
 
@@ -104,7 +104,7 @@ describe('an entitlement that lapses while the editor is open', () => {
     await pressButton('Subscribe');
     await pressButton('Save');
 
-    expect(readRecords(storage, 'cards')[3].name).toBe('Fourth');
+    expect(readStored(storage, 'cards')[3].name).toBe('Fourth');
   });
 });
 
@@ -146,7 +146,7 @@ describe('Delete', () => {
     await pressButton('Delete card');
     await pressButton('Cancel');
 
-    expect(readRecords(storage, 'cards')).toHaveLength(1);
+    expect(readStored(storage, 'cards')).toHaveLength(1);
   });
 
   test('returns to the screen that opened the card, despite edits', async () => {
@@ -163,7 +163,7 @@ describe('Delete', () => {
     await pressButton('Delete card');
     await pressButton('Delete');
 
-    expect(screen.getByRole('heading', { name: 'Renewals' })).toBeOnTheScreen();
+    expect(getHeading('Renewals')).toBeOnTheScreen();
     expect(queryButton(/^Claude,/)).toBeNull();
   });
 
@@ -177,7 +177,7 @@ describe('Delete', () => {
     await pressButton('Delete card');
     await pressButton('Delete');
 
-    expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    expect(getHeading('Settings')).toBeOnTheScreen();
     expect(queryButton(/^Old/)).toBeNull();
   });
 
@@ -190,7 +190,7 @@ describe('Delete', () => {
     await pressButton('Delete');
 
     expect(screen.getByText("The card wasn't deleted")).toBeOnTheScreen();
-    expect(readRecords(storage, 'cards')).toHaveLength(1);
+    expect(readStored(storage, 'cards')).toHaveLength(1);
     expect(keychain.entries.size).toBe(1);
   });
 });

@@ -2,15 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeFileSystem } from '../../dev/fakes/fileSystem';
 import { buildService } from '../../dev/scenarios/builders';
 import fixture from '../fixtures/backup-format-1.json';
-import { pickBackupText, readStored } from '../support/backupActions';
+import { pickBackupText } from '../support/backupActions';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { readStored } from '../support/storedData';
 import { openCard, pressButton, pressControl } from '../support/userActions';
 
 const [deepSeekCard, relayCard, claudeCard] = fixture.cards;
 const SETTINGS_SWITCH = /^Import preferences and rates/;
 
 const createText = changes => JSON.stringify({ ...fixture, ...changes });
-const listStoredNames = app => readStored(app, 'cards').map(card => card.name);
+const listStoredNames = app =>
+  readStored(app.storage, 'cards').map(card => card.name);
 
 async function openPreview(options, text = createText()) {
   const app = await renderApp(options);
@@ -73,8 +75,8 @@ test('skips a card that is present and leaves it unchanged', async () => {
   expect(screen.getByText(/^Skipped.*\(1\)/)).toBeOnTheScreen();
 
   await pressButton('Import 3 cards');
-  expect(readStored(app, 'cards')).toHaveLength(4);
-  expect(readStored(app, 'cards')[0]).toMatchObject(services[0].card);
+  expect(readStored(app.storage, 'cards')).toHaveLength(4);
+  expect(readStored(app.storage, 'cards')[0]).toMatchObject(services[0].card);
 });
 
 test('never allows a key over public http', async () => {
@@ -85,7 +87,7 @@ test('never allows a key over public http', async () => {
   const app = await openPreview({}, createText({ cards }));
   await pressButton('Import 1 card');
 
-  expect(readStored(app, 'credentials')).toEqual([
+  expect(readStored(app.storage, 'credentials')).toEqual([
     { cardId: relayCard.id, baseUrl, hasKey: false, allowsInsecureHttp: false },
   ]);
 });
@@ -189,10 +191,10 @@ describe('preferences', () => {
     ['a card', { services: [buildService()] }],
   ])('are kept by default on a phone with %s', async (_, options) => {
     const app = await openPreview(options, createText({ cards: [claudeCard] }));
-    const settingsBefore = readStored(app, 'settings');
+    const settingsBefore = readStored(app.storage, 'settings');
     await pressButton('Import 1 card');
 
-    expect(readStored(app, 'settings')).toEqual(settingsBefore);
+    expect(readStored(app.storage, 'settings')).toEqual(settingsBefore);
   });
 
   test('are replaced once the switch is on', async () => {
@@ -201,7 +203,7 @@ describe('preferences', () => {
     await pressControl('switch', SETTINGS_SWITCH);
     await pressButton('Import preferences');
 
-    expect(readStored(app, 'settings')).toEqual(fixture.settings);
+    expect(readStored(app.storage, 'settings')).toEqual(fixture.settings);
   });
 
   test('that turn reminders on lead to the permission request', async () => {

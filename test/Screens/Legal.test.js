@@ -3,7 +3,7 @@ import { dependencies } from '../../package.json';
 import licenses from '../../src/assets/licenses.json';
 import en from '../../src/locales/en/legal';
 import { renderApp } from '../support/renderApp';
-import { openSettings, pressButton } from '../support/userActions';
+import { getHeading, openSettings, pressButton } from '../support/userActions';
 
 async function openLegalPage(title) {
   await renderApp();
@@ -17,7 +17,7 @@ test.each(['privacy', 'terms'])(
     await openLegalPage(en[page].title);
 
     Object.values(en[page].sections).forEach(({ title }) =>
-      expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen(),
+      expect(getHeading(title)).toBeOnTheScreen(),
     );
     expect(screen.queryByText(/{{|legal\./)).toBeNull();
   },

@@ -9,13 +9,13 @@ const services = () => [buildService({ plan: {} })];
 describe('a failed read at launch', () => {
   const options = { services, failingStorageMethods: ['getMany'] };
 
-  it('says that nothing was changed', async () => {
+  test('says that nothing was changed', async () => {
     await renderApp(options);
 
     expect(screen.getByText(/Nothing has been changed/)).toBeOnTheScreen();
   });
 
-  it('opens the cards after Retry', async () => {
+  test('opens the cards after Retry', async () => {
     const { storage } = await renderApp(options);
 
     storage.clearFailures();
@@ -25,20 +25,20 @@ describe('a failed read at launch', () => {
   });
 });
 
-it('asks for an update when the data is from a newer version', async () => {
+test('asks for an update when the data is from a newer version', async () => {
   await renderApp({ services, rawEntries: { schemaVersion: '2' } });
 
   expect(screen.getByText('Update Meterdeck')).toBeOnTheScreen();
 });
 
-it('shows the readable cards and a notice when a collection is corrupt', async () => {
+test('shows the readable cards and a notice when a collection is corrupt', async () => {
   await renderApp({ services, rawEntries: { plans: '[{"cardId":' } });
 
   expect(getCard('DeepSeek')).toBeOnTheScreen();
   expect(screen.getByText(/Some saved data was damaged/)).toBeOnTheScreen();
 });
 
-it('recovers from a render error with the cards intact', async () => {
+test('recovers from a render error with the cards intact', async () => {
   const consoleError = jest
     .spyOn(console, 'error')
     .mockImplementation(() => {});

@@ -28,7 +28,7 @@ async function openRenewals({ services = SERVICES, settings } = {}) {
   await pressButton('Renewals');
 }
 
-it('lists charges by date, hidden cards included', async () => {
+test('lists charges by date, hidden cards included', async () => {
   await openRenewals();
 
   const labels = screen
@@ -42,38 +42,38 @@ it('lists charges by date, hidden cards included', async () => {
   ]);
 });
 
-it('gives a yearly cost for each currency without a converted total', async () => {
+test('gives a yearly cost for each currency without a converted total', async () => {
   await openRenewals();
 
   expect(screen.getByText('$480.00')).toBeOnTheScreen();
   expect(screen.getByText('CN¥1,200.00')).toBeOnTheScreen();
 });
 
-it('computes shares within a currency without a converted total', async () => {
+test('computes shares within a currency without a converted total', async () => {
   await openRenewals();
 
   expect(screen.getByText('Late · 75%')).toBeOnTheScreen();
 });
 
-it('gives one yearly cost with a converted total', async () => {
+test('gives one yearly cost with a converted total', async () => {
   await openRenewals({ settings: CONVERSION_SETTINGS });
 
   expect(screen.getByText('≈ $600.00')).toBeOnTheScreen();
 });
 
-it('computes shares across currencies with a converted total', async () => {
+test('computes shares across currencies with a converted total', async () => {
   await openRenewals({ settings: CONVERSION_SETTINGS });
 
   expect(screen.getByText('Yuan · 20%')).toBeOnTheScreen();
 });
 
-it('dates rates that are older than 24 hours', async () => {
+test('dates rates that are older than 24 hours', async () => {
   await openRenewals({ settings: CONVERSION_SETTINGS });
 
   expect(screen.getByText('Converted with rates from Jan 3')).toBeOnTheScreen();
 });
 
-it('gives a free plan no share', async () => {
+test('gives a free plan no share', async () => {
   await openRenewals({
     services: [...SERVICES, { name: 'Free', plan: { monthlyPrice: 0 } }],
   });
@@ -81,7 +81,7 @@ it('gives a free plan no share', async () => {
   expect(screen.queryByText(/^Free .*%/)).toBeNull();
 });
 
-it('opens the card of a row', async () => {
+test('opens the card of a row', async () => {
   await openRenewals();
 
   await openCard('Late');
@@ -89,7 +89,7 @@ it('opens the card of a row', async () => {
   expect(screen.getByText('Next renewal')).toBeOnTheScreen();
 });
 
-it('explains how to add a renewal when no card has a plan', async () => {
+test('explains how to add a renewal when no card has a plan', async () => {
   await openRenewals({ services: [{}] });
 
   expect(screen.getByText('No renewals yet')).toBeOnTheScreen();

@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { buildService } from '../../dev/scenarios/builders';
 import { version } from '../../package.json';
 import { darkTheme } from '../../src/theme';
-import { chooseOption } from '../support/editorActions';
 import { renderApp } from '../support/renderApp';
 import {
+  chooseOption,
   getCard,
+  getHeading,
   openSettings,
   pressButton,
   pressControl,
@@ -21,7 +22,7 @@ async function renderSettings(options) {
 }
 
 describe('Hide IP addresses', () => {
-  it('masks addresses, also after a restart', async () => {
+  test('masks addresses, also after a restart', async () => {
     const { restartApp } = await renderSettings({
       services: [buildService({ name: '192.168.1.20' })],
     });
@@ -32,7 +33,7 @@ describe('Hide IP addresses', () => {
     expect(screen.getByText('•••.•••.•••.•••')).toBeOnTheScreen();
   });
 
-  it('stays off and reports a failed save', async () => {
+  test('stays off and reports a failed save', async () => {
     const { storage } = await renderSettings();
     storage.failOn('setMany');
 
@@ -57,17 +58,17 @@ test('Appearance applies at once and after a restart', async () => {
 });
 
 describe('Language', () => {
-  it('applies at once and after a restart', async () => {
+  test('applies at once and after a restart', async () => {
     const { restartApp } = await renderSettings();
 
     await chooseOption('Language', '简体中文');
-    expect(screen.getByRole('heading', { name: '设置' })).toBeOnTheScreen();
+    expect(getHeading('设置')).toBeOnTheScreen();
     await restartApp();
 
     expect(screen.getByText('添加你的第一个服务')).toBeOnTheScreen();
   });
 
-  it('follows the system locale again when set to System', async () => {
+  test('follows the system locale again when set to System', async () => {
     await renderSettings({
       settings: { language: 'en' },
       getSystemLocale: () => 'zh-Hans-CN',
@@ -75,7 +76,7 @@ describe('Language', () => {
 
     await chooseOption('Language', 'System');
 
-    expect(screen.getByRole('heading', { name: '设置' })).toBeOnTheScreen();
+    expect(getHeading('设置')).toBeOnTheScreen();
   });
 });
 
@@ -86,13 +87,13 @@ describe('Hidden services', () => {
     });
   const getSwitch = () => screen.getByRole('switch', { name: SHOW_CARD_LABEL });
 
-  it('lists no visible card', async () => {
+  test('lists no visible card', async () => {
     await renderSettings({ services: [buildService()] });
 
     expect(screen.getByText('No hidden services')).toBeOnTheScreen();
   });
 
-  it('shows a card on the Dashboard, also after a restart', async () => {
+  test('shows a card on the Dashboard, also after a restart', async () => {
     const { restartApp } = await renderHiddenCard();
 
     await pressControl('switch', SHOW_CARD_LABEL);
@@ -101,7 +102,7 @@ describe('Hidden services', () => {
     expect(getCard('Archive')).toBeOnTheScreen();
   });
 
-  it('keeps a row that was switched on, so that it can be switched off', async () => {
+  test('keeps a row that was switched on, so that it can be switched off', async () => {
     await renderHiddenCard();
 
     await pressControl('switch', SHOW_CARD_LABEL);
@@ -111,7 +112,7 @@ describe('Hidden services', () => {
     expect(getSwitch()).not.toBeChecked();
   });
 
-  it('keeps the card hidden and reports a failed save', async () => {
+  test('keeps the card hidden and reports a failed save', async () => {
     const { storage } = await renderHiddenCard();
     storage.failOn('setMany');
 
@@ -121,7 +122,7 @@ describe('Hidden services', () => {
     expect(getSwitch()).not.toBeChecked();
   });
 
-  it('opens the card from its row, and drops the row after a deletion', async () => {
+  test('opens the card from its row, and drops the row after a deletion', async () => {
     await renderHiddenCard();
 
     await pressButton('Open Archive');
@@ -134,13 +135,13 @@ describe('Hidden services', () => {
 });
 
 describe('About', () => {
-  it('shows the version of package.json', async () => {
+  test('shows the version of package.json', async () => {
     await renderSettings();
 
     expect(screen.getByText(version)).toBeOnTheScreen();
   });
 
-  it('shows the disclaimer', async () => {
+  test('shows the disclaimer', async () => {
     await renderSettings();
 
     expect(

@@ -10,7 +10,7 @@ async function renderSettings(options) {
 }
 
 describe('the status', () => {
-  it.each([
+  test.each([
     ['none', 'Free', 'Get unlimited cards'],
     ['trial', 'Trial', 'Free until Jan 17'],
     ['active', 'Active', 'This period ends Feb 9'],
@@ -22,7 +22,7 @@ describe('the status', () => {
     expect(screen.getByText(detail)).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['no expiry date', null],
     ['a past expiry date in a grace period', '2027-01-05T00:00:00.000Z'],
   ])('is Active without a date for %s', async (_name, expiresAt) => {
@@ -33,7 +33,7 @@ describe('the status', () => {
     expect(screen.getByText('Unlimited cards and charts')).toBeOnTheScreen();
   });
 
-  it('opens the Paywall after a lapse', async () => {
+  test('opens the Paywall after a lapse', async () => {
     await renderSettings({ billingState: 'lapsed' });
 
     await pressButton(/^Meterdeck Plus, Expired/);
@@ -41,7 +41,7 @@ describe('the status', () => {
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
   });
 
-  it('is not a button for a subscriber', async () => {
+  test('is not a button for a subscriber', async () => {
     await renderSettings({ billingState: 'active' });
 
     expect(screen.queryByRole('button', { name: /Meterdeck Plus/ })).toBeNull();
@@ -49,7 +49,7 @@ describe('the status', () => {
 });
 
 describe('Restore purchases', () => {
-  it.each([
+  test.each([
     [{ restoredState: 'active' }, /subscription is restored/],
     [{}, /no subscription to restore/],
     [{ isReachable: false }, /couldn't be restored/],
@@ -61,7 +61,7 @@ describe('Restore purchases', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  it('drops its outcome once the entitlement contradicts it', async () => {
+  test('drops its outcome once the entitlement contradicts it', async () => {
     const { billing } = await renderSettings();
     await pressButton('Restore purchases');
 
@@ -72,7 +72,7 @@ describe('Restore purchases', () => {
 });
 
 describe('Manage subscription', () => {
-  it('shows the status that the store reports afterwards', async () => {
+  test('shows the status that the store reports afterwards', async () => {
     const { billing } = await renderSettings({ billingState: 'active' });
     billing.configure({ state: 'lapsed' });
 
@@ -81,7 +81,7 @@ describe('Manage subscription', () => {
     expect(screen.getByText('Expired')).toBeOnTheScreen();
   });
 
-  it('reports an unreachable store', async () => {
+  test('reports an unreachable store', async () => {
     const { billing } = await renderSettings({ billingState: 'active' });
     billing.configure({ isReachable: false });
 

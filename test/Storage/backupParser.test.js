@@ -7,11 +7,13 @@ import fixture from '../fixtures/backup-format-1.json';
 const FIXTURE_TEXT = JSON.stringify(fixture, null, 2);
 const FIXTURE_BACKUP = { cards: fixture.cards, settings: fixture.settings };
 
-const parseWith = changes =>
+const parseChangedBackup = changes =>
   parseBackup(JSON.stringify({ ...fixture, ...changes }));
 
-const parseWithCard = changes =>
-  parseWith({ cards: [fixture.cards[0], { ...fixture.cards[2], ...changes }] });
+const parseChangedCard = changes =>
+  parseChangedBackup({
+    cards: [fixture.cards[0], { ...fixture.cards[2], ...changes }],
+  });
 
 test.each([
   ['as exported', FIXTURE_TEXT],
@@ -33,7 +35,9 @@ test.each([
 });
 
 test('reports a newer version before reading its contents', () => {
-  expect(parseWith({ version: 2, cards: {} }).error.code).toBe('newer_version');
+  expect(parseChangedBackup({ version: 2, cards: {} }).error.code).toBe(
+    'newer_version',
+  );
 });
 
 test.each([
@@ -49,7 +53,10 @@ test.each([
     { settings: { ...fixture.settings, ratesFetchedAt: null } },
   ],
 ])('names the invalid field %s', (field, changes) => {
-  expect(parseWith(changes).error).toEqual({ code: 'invalid_field', field });
+  expect(parseChangedBackup(changes).error).toEqual({
+    code: 'invalid_field',
+    field,
+  });
 });
 
 test.each([
@@ -77,7 +84,7 @@ test.each([
     },
   ],
 ])('names the card and its invalid field %s', (field, changes) => {
-  expect(parseWithCard(changes).error).toEqual({
+  expect(parseChangedCard(changes).error).toEqual({
     code: 'invalid_card',
     cardNumber: 2,
     name: 'Claude',
@@ -92,14 +99,14 @@ test.each([
   { ...fixture.cards[0], name: 5 },
   { ...fixture.cards[0], name: ' ' },
 ])('numbers card %#, which has no valid name', card => {
-  expect(parseWith({ cards: [card] }).error).toEqual({
+  expect(parseChangedBackup({ cards: [card] }).error).toEqual({
     code: 'invalid_card_name',
     cardNumber: 1,
   });
 });
 
 test('names both cards that share an id', () => {
-  expect(parseWithCard({ id: fixture.cards[0].id }).error).toEqual({
+  expect(parseChangedCard({ id: fixture.cards[0].id }).error).toEqual({
     code: 'duplicate_id',
     firstCardNumber: 1,
     cardNumber: 2,
@@ -112,7 +119,7 @@ test('drops unknown fields at every level', () => {
     hasKey: true,
     allowsInsecureHttp: true,
   };
-  const { backup } = parseWith({
+  const { backup } = parseChangedBackup({
     entitlement: { active: true },
     settings: { ...fixture.settings, ...extraFields },
     cards: fixture.cards.map(card => ({
@@ -126,12 +133,12 @@ test('drops unknown fields at every level', () => {
 });
 
 test('leaves out a setting that the file lacks', () => {
-  const { backup } = parseWith({ settings: { hideIps: true } });
+  const { backup } = parseChangedBackup({ settings: { hideIps: true } });
   expect(backup.settings).toStrictEqual({ hideIps: true });
 });
 
 test('drops a providerId of another providerKind', () => {
-  const { backup } = parseWithCard({ providerId: 'deepseek' });
+  const { backup } = parseChangedCard({ providerId: 'deepseek' });
   expect(backup.cards[1].providerId).toBeNull();
 });
 

@@ -12,11 +12,11 @@ import { cleanUpStorage } from '../../src/Redux/thunks/lifecycleThunks';
 import { updateSettings } from '../../src/Redux/thunks/settingsThunks';
 import {
   createStoreDependencies,
-  flushPromises,
   launchStore,
-  listKeys,
   openStore,
 } from '../support/launchStore';
+import { flushPromises } from '../support/promises';
+import { listKeys } from '../support/storedData';
 
 const services = [
   { id: 'a', plan: {} },

@@ -9,7 +9,8 @@ import {
   runCheck,
 } from '../../src/Redux/thunks/checkThunks';
 import { cleanUpStorage } from '../../src/Redux/thunks/lifecycleThunks';
-import { launchStore, listKeys } from '../support/launchStore';
+import { launchStore } from '../support/launchStore';
+import { listKeys } from '../support/storedData';
 
 const NOW_MS = Date.parse('2027-01-31T12:00:00Z');
 const DAY_MS = 86400000;
@@ -25,12 +26,12 @@ function launchWithResults(ages, options) {
 }
 
 const listAges = results => results.map(result => result.durationMs);
-const countDown = length => [...Array(length).keys()].reverse();
+const createDescendingRange = length => [...Array(length).keys()].reverse();
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 
 test('launch reads one partition per card', async () => {
-  const app = await launchWithResults(countDown(30));
+  const app = await launchWithResults(createDescendingRange(30));
   const getMany = jest.spyOn(app.storage, 'getMany');
 
   await app.relaunch();
@@ -39,7 +40,7 @@ test('launch reads one partition per card', async () => {
 });
 
 test('recording a result reads and writes one partition', async () => {
-  const app = await launchWithResults(countDown(30));
+  const app = await launchWithResults(createDescendingRange(30));
   const spies = ['getAllKeys', 'getMany', 'setMany'].map(name =>
     jest.spyOn(app.storage, name),
   );
@@ -53,13 +54,13 @@ test('recording a result reads and writes one partition', async () => {
   ]);
 });
 
-test('loadRecentResults gathers the last 10 across days', async () => {
-  const app = await launchWithResults(countDown(30));
+test('loadRecentResults loads the last 10 across days', async () => {
+  const app = await launchWithResults(createDescendingRange(30));
 
   await app.dispatch(loadRecentResults('a'));
 
   expect(listAges(app.select(selectRecentResults, 'a'))).toEqual(
-    countDown(10).reverse(),
+    createDescendingRange(10).reverse(),
   );
 });
 

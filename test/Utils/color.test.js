@@ -7,7 +7,7 @@ import {
   parseHexColor,
 } from '../../src/Utils/color';
 
-const hexColor = fc
+const hexColorArbitrary = fc
   .integer({ min: 0, max: 0xffffff })
   .map(value => `#${value.toString(16).padStart(6, '0')}`);
 
@@ -34,7 +34,7 @@ test.each([
 describe('getCardPalette', () => {
   test('keeps 4.5:1 text contrast on every layer of any colour', () => {
     fc.assert(
-      fc.property(hexColor, colorHex => {
+      fc.property(hexColorArbitrary, colorHex => {
         const { gradient, text, decoration, badge } = getCardPalette(colorHex);
         const contrasts = gradient
           .flatMap(color => [color, compositeLayer(color, decoration)])
@@ -79,12 +79,16 @@ describe('getReadableColor', () => {
 
   test('reaches 3:1 for any colour on any background', () => {
     fc.assert(
-      fc.property(hexColor, hexColor, (colorHex, backgroundHex) => {
-        const shade = getReadableColor(colorHex, backgroundHex);
-        expect(
-          tinycolor.readability(shade, backgroundHex),
-        ).toBeGreaterThanOrEqual(3);
-      }),
+      fc.property(
+        hexColorArbitrary,
+        hexColorArbitrary,
+        (colorHex, backgroundHex) => {
+          const shade = getReadableColor(colorHex, backgroundHex);
+          expect(
+            tinycolor.readability(shade, backgroundHex),
+          ).toBeGreaterThanOrEqual(3);
+        },
+      ),
       { seed: 1 },
     );
   });

@@ -53,9 +53,9 @@ test('ignores results outside the range', () => {
 });
 
 test('buckets hold every result and fit the axes', () => {
-  const sample = fc.tuple(fc.nat(DAY_MS), fc.option(fc.nat(60000)));
+  const sampleArbitrary = fc.tuple(fc.nat(DAY_MS), fc.option(fc.nat(60000)));
   const property = fc.property(
-    fc.array(sample, { maxLength: 200, size: 'max' }),
+    fc.array(sampleArbitrary, { maxLength: 200, size: 'max' }),
     samples => {
       const { buckets } = summarizeDay(
         samples

@@ -2,7 +2,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import { listReminders } from '../../src/Utils/reminderSchedule';
 
-function listForDays(renewalDays, leadDays, localNow) {
+function listRemindersForDays(renewalDays, leadDays, localNow) {
   const subscriptions = renewalDays.map((renewalDay, index) => ({
     card: { id: `card-${index}` },
     plan: { renewalDay },
@@ -11,7 +11,7 @@ function listForDays(renewalDays, leadDays, localNow) {
 }
 
 const listTimes = (...args) =>
-  listForDays(...args).map(({ triggerAt }) => formatISO(triggerAt));
+  listRemindersForDays(...args).map(({ triggerAt }) => formatISO(triggerAt));
 
 beforeEach(() => global.setTimeZone('UTC'));
 
@@ -56,10 +56,10 @@ test('keeps the nearest 64 of all cards, soonest first', () => {
 });
 
 test('gives every reminder its own id', () => {
-  const reminders = listForDays([5, 5], 1, '2027-01-10T08:00');
+  const reminders = listRemindersForDays([5, 5], 1, '2027-01-10T08:00');
   expect(new Set(reminders.map(({ id }) => id)).size).toBe(64);
 });
 
 test('returns nothing without a plan', () => {
-  expect(listForDays([], 1, '2027-01-10T08:00')).toEqual([]);
+  expect(listRemindersForDays([], 1, '2027-01-10T08:00')).toEqual([]);
 });

@@ -22,27 +22,27 @@ const rejected = createService('rejected', {
   snapshot: { status: 'auth_error' },
 });
 
-test('offline outranks everything', () => {
+test('offline has the highest priority', () => {
   expect(getAlert([renewing, low, rejected], false)).toEqual({
     kind: 'offline',
   });
 });
 
-test('a rejected key outranks a low balance', () => {
+test('a rejected key has priority over a low balance', () => {
   expect(getAlert([renewing, low, rejected])).toEqual({
     kind: 'key_rejected',
     cardId: 'rejected',
   });
 });
 
-test('a low balance outranks a renewal', () => {
+test('a low balance has priority over a renewal', () => {
   expect(getAlert([renewing, low])).toEqual({
     kind: 'low_balance',
     cardId: 'low',
   });
 });
 
-test('the soonest renewal wins, also on a hidden card', () => {
+test('the soonest renewal is chosen, also on a hidden card', () => {
   const hidden = createService('hidden', { renewalDay: 11, isVisible: false });
   expect(getAlert([renewing, hidden])).toEqual({
     kind: 'renewal',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { DESTINATIONS, openDestination } from '../support/screenTour';
+import { DESTINATIONS, openDestination } from '../support/destinations';
 
 const MIN_TARGET_SIZE = 44;
 const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];

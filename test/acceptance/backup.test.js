@@ -3,8 +3,9 @@ import { createFakeFileSystem } from '../../dev/fakes/fileSystem';
 import { buildService } from '../../dev/scenarios/builders';
 import { TEST_API_KEYS } from '../../dev/testApiKeys';
 import fixture from '../fixtures/backup-format-1.json';
-import { pickBackupText, readStored } from '../support/backupActions';
+import { pickBackupText } from '../support/backupActions';
 import { renderApp } from '../support/renderApp';
+import { readStored } from '../support/storedData';
 import { openCard, openSettings, pressButton } from '../support/userActions';
 
 const NOW = '2027-01-10T12:00:00.000Z';
@@ -18,15 +19,18 @@ async function exportBackup({ fileSystem }) {
 const listButtonLabels = () =>
   screen.getAllByRole('button').map(button => button.props.accessibilityLabel);
 
-test('an export is a dated file without keys, balances or the entitlement', async () => {
-  const app = await renderApp({
-    scenario: 'populated',
-    now: '2027-01-10T12:00',
-  });
-  const { fileName, text } = await exportBackup(app);
-
-  expect(screen.getByText(/^Backup saved/)).toBeOnTheScreen();
+test('an export is saved as a dated file and confirmed', async () => {
+  const { fileName } = await exportBackup(
+    await renderApp({ now: '2027-01-10T12:00' }),
+  );
   expect(fileName).toBe('meterdeck-backup-2027-01-10.json');
+  expect(screen.getByText(/^Backup saved/)).toBeOnTheScreen();
+});
+
+test('an export has every card but no key, balance or entitlement', async () => {
+  const { text } = await exportBackup(
+    await renderApp({ scenario: 'populated' }),
+  );
   expect(JSON.parse(text).cards).toHaveLength(5);
   expect(text).not.toContain(TEST_API_KEYS.valid);
   expect(text).not.toMatch(/hasKey|allowsInsecureHttp|inTrial|toppedUp/);
@@ -88,15 +92,27 @@ test.each(['DeepSeek', 'Team relay'])(
   },
 );
 
-test('the format 1 fixture imports whole, in one write', async () => {
-  const app = await renderApp({ now: NOW, billingState: 'active' });
-  await pickBackupText(app, JSON.stringify(fixture));
-  const setMany = jest.spyOn(app.storage, 'setMany');
-  await pressButton('Import 4 cards');
-  expect(setMany).toHaveBeenCalledTimes(1);
-  expect(readStored(app, 'settings')).toEqual(fixture.settings);
+describe('the format 1 fixture', () => {
+  async function pickFixture() {
+    const app = await renderApp({ now: NOW, billingState: 'active' });
+    await pickBackupText(app, JSON.stringify(fixture));
+    return app;
+  }
 
-  await app.restartApp();
-  const { cards } = JSON.parse((await exportBackup(app)).text);
-  expect(cards).toEqual(fixture.cards);
+  test('imports in one write', async () => {
+    const { storage } = await pickFixture();
+    const setMany = jest.spyOn(storage, 'setMany');
+    await pressButton('Import 4 cards');
+
+    expect(setMany).toHaveBeenCalledTimes(1);
+  });
+
+  test('imports with every field', async () => {
+    const app = await pickFixture();
+    await pressButton('Import 4 cards');
+    expect(readStored(app.storage, 'settings')).toEqual(fixture.settings);
+    await app.restartApp();
+    const { cards } = JSON.parse((await exportBackup(app)).text);
+    expect(cards).toEqual(fixture.cards);
+  });
 });

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { TEST_API_KEYS } from '../../dev/testApiKeys';
 import {
-  chooseOption,
   openNewCardEditor,
   openSavedCardEditor,
 } from '../support/editorActions';
-import { enterText, pressButton } from '../support/userActions';
+import { chooseOption, enterText, pressButton } from '../support/userActions';
 
 test('check 1: a new DeepSeek card shows its price and days to renewal', async () => {
   await openNewCardEditor('DeepSeek', { now: new Date(2027, 0, 10, 9) });
@@ -19,7 +18,7 @@ test('check 1: a new DeepSeek card shows its price and days to renewal', async (
   expect(card).toHaveTextContent(/Renews in 26 days/);
 });
 
-test('check 10: deleting a card removes its key and results for good', async () => {
+test('check 10: deleting a card permanently removes its key and results', async () => {
   const { cardId, keychain, storage, restartApp } = await openSavedCardEditor({
     apiKey: TEST_API_KEYS.valid,
     plan: {},

@@ -5,7 +5,7 @@ import {
   IPV4_ADDRESS,
   IPV6_ADDRESS,
   openDestination,
-} from '../support/screenTour';
+} from '../support/destinations';
 
 /** The texts and string props of every host element, and every announcement. */
 function listExposedStrings() {

@@ -18,22 +18,22 @@ function renderCard(snapshot) {
   });
 }
 
-async function reopenAfter(minuteCount) {
+async function reopenAfterMinutes(minuteCount) {
   await changeAppState('background');
   await advanceTime(minuteCount * 60000);
   await changeAppState('active');
   await advanceTime(1000);
 }
 
-test('a balance older than 15 minutes refreshes in place', async () => {
+test('a balance older than 15 minutes is refreshed', async () => {
   await renderCard();
-  await reopenAfter(16);
+  await reopenAfterMinutes(16);
   expect(getCard('DeepSeek')).toHaveAccessibleName(/CN¥86\.40/);
 });
 
-test('a balance under 15 minutes old is left alone', async () => {
+test('a balance under 15 minutes old is not refreshed', async () => {
   const { fetch } = await renderCard();
-  await reopenAfter(14);
+  await reopenAfterMinutes(14);
   expect(fetch).not.toHaveBeenCalled();
 });
 
@@ -42,7 +42,7 @@ test('a rejected key is not sent again', async () => {
     status: 'auth_error',
     reason: 'key_rejected',
   });
-  await reopenAfter(16);
+  await reopenAfterMinutes(16);
   expect(fetch).not.toHaveBeenCalled();
 });
 
@@ -51,7 +51,7 @@ test('nothing refreshes once the switch is off, also after a restart', async () 
   await openSettings();
   await pressControl('switch', SWITCH_NAME);
   await restartApp();
-  await reopenAfter(16);
+  await reopenAfterMinutes(16);
   expect(fetch).not.toHaveBeenCalled();
 });
 

@@ -8,6 +8,7 @@ import { advanceTime, renderApp } from '../support/renderApp';
 import {
   enterText,
   getCard,
+  getHeading,
   openCard,
   openSettings,
   pressButton,
@@ -43,8 +44,6 @@ async function openEditor(cardName) {
   await openCard(cardName);
   await pressButton(/^Edit/);
 }
-
-const getHeading = name => screen.getByRole('heading', { name });
 
 beforeEach(() => global.setTimeZone('UTC'));
 

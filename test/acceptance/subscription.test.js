@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeBilling } from '../../dev/fakes/billing';
 import { buildService } from '../../dev/scenarios/builders';
-import { readRecords } from '../support/editorActions';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { readStored } from '../support/storedData';
 import {
   enterText,
   getCard,
+  getHeading,
   openCard,
   openSettings,
   pressButton,
@@ -15,7 +16,6 @@ const CARD_NAMES = ['One', 'Two', 'Three', 'Four', 'Five'];
 
 const buildServices = cardCount =>
   CARD_NAMES.slice(0, cardCount).map(name => buildService({ name }));
-const getHeading = name => screen.getByRole('heading', { name });
 
 test('check 2: "+" with 3 cards opens the Paywall and creates no card', async () => {
   const { storage } = await renderApp({ services: buildServices(3) });
@@ -24,7 +24,7 @@ test('check 2: "+" with 3 cards opens the Paywall and creates no card', async ()
   expect(getHeading('Meterdeck Plus')).toBeOnTheScreen();
   await pressButton('Close');
 
-  expect(readRecords(storage, 'cards')).toHaveLength(3);
+  expect(readStored(storage, 'cards')).toHaveLength(3);
 });
 
 test('check 3: a trial purchase opens Add Service and a 4th card saves', async () => {

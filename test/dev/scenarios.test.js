@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
-
-const listCorruptKeys = storage =>
-  [...storage.entries.keys()].filter(key => key.startsWith('corrupt.'));
+import { listKeys } from '../support/storedData';
 
 test.each([
   ['empty', 'Add your first service'],
@@ -17,5 +15,5 @@ test.each([
   const { storage } = await renderApp({ scenario });
 
   expect(screen.getAllByText(expectedText, { exact: false })).not.toEqual([]);
-  expect(listCorruptKeys(storage)).toEqual([]);
+  expect(listKeys(storage, 'corrupt.')).toEqual([]);
 });

@@ -20,14 +20,10 @@ import {
   refreshAllCards,
   refreshStaleCards,
 } from '../../src/Redux/thunks/refreshThunks';
-import {
-  createBlockedMock,
-  createDraft,
-  flushPromises,
-  launchStore,
-  listKeys,
-} from '../support/launchStore';
+import { createDraft, launchStore } from '../support/launchStore';
 import { startLoopbackServer } from '../support/loopbackServer';
+import { createBlockedMock, flushPromises } from '../support/promises';
+import { listKeys } from '../support/storedData';
 
 const card = { id: 'a', apiKey: TEST_API_KEYS.valid };
 const services = [{ ...card, snapshot: { total: 5 } }];

@@ -12,10 +12,10 @@ import {
   createDraft,
   createImport,
   createStoreDependencies,
-  flushPromises,
-  listKeys,
   openStore,
 } from '../support/launchStore';
+import { flushPromises } from '../support/promises';
+import { listKeys } from '../support/storedData';
 
 const relay = { id: 'a', providerId: 'relay', baseUrl: MOCK_URLS.oneApi };
 const services = [

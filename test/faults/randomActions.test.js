@@ -21,17 +21,13 @@ import {
   enterBackground,
 } from '../../src/Redux/thunks/lifecycleThunks';
 import { refreshAllCards } from '../../src/Redux/thunks/refreshThunks';
-import {
-  createDraft,
-  createImport,
-  flushPromises,
-  launchStore,
-} from '../support/launchStore';
+import { createDraft, createImport, launchStore } from '../support/launchStore';
+import { flushPromises } from '../support/promises';
 
 const CONSOLE_METHODS = ['debug', 'error', 'info', 'log', 'trace', 'warn'];
 
 // Each key names its origin, so a request shows whether it was misdirected.
-const createKey = (baseUrl, serial) => `secret|${baseUrl}|${serial}`;
+const createKey = (baseUrl, stepIndex) => `secret|${baseUrl}|${stepIndex}`;
 
 const sortModelCards = cards => [
   ...cards.filter(card => card.isFavorite),
@@ -43,21 +39,27 @@ const canAddCard = model =>
 
 /** Each action drives `run.app` and applies the expected effect to `run.model`. */
 const ACTIONS = {
-  async save({ app, model }, { card, baseUrl, flag, keyMode, fault }, serial) {
-    const apiKey = { set: createKey(baseUrl, serial), remove: null }[keyMode];
-    const draft = { providerId: 'relay', baseUrl, isFavorite: flag, apiKey };
+  async save(
+    { app, model },
+    { card, baseUrl, isFavorite, keyMode, fault },
+    stepIndex,
+  ) {
+    const apiKey = { set: createKey(baseUrl, stepIndex), remove: null }[
+      keyMode
+    ];
+    const draft = { providerId: 'relay', baseUrl, isFavorite, apiKey };
     const { cardId } = await app.dispatch(
       saveCard(createDraft({ ...draft, id: card?.id })),
     );
-    const fails = fault === 'storage' || (fault === 'keychain' && apiKey);
-    if (fails || (!card && !canAddCard(model))) {
+    const hasFailed = fault === 'storage' || (fault === 'keychain' && apiKey);
+    if (hasFailed || (!card && !canAddCard(model))) {
       return;
     }
     const keepsKey = apiKey === undefined && card?.baseUrl === baseUrl;
     const savedCard = {
       id: cardId,
       baseUrl,
-      isFavorite: flag,
+      isFavorite,
       apiKey: keepsKey ? card.apiKey : apiKey ?? undefined,
     };
     if (card) {
@@ -67,11 +69,11 @@ const ACTIONS = {
     }
   },
 
-  create: (run, step, serial) =>
-    ACTIONS.save(run, { ...step, card: undefined }, serial),
+  create: (run, step, stepIndex) =>
+    ACTIONS.save(run, { ...step, card: undefined }, stepIndex),
 
-  async import({ app, model }, { baseUrl, flag, fault }, serial) {
-    const card = { id: `imported-${serial}`, baseUrl, isFavorite: flag };
+  async import({ app, model }, { baseUrl, isFavorite, fault }, stepIndex) {
+    const card = { id: `imported-${stepIndex}`, baseUrl, isFavorite };
     await app.dispatch(
       importCards(createImport([{ providerId: 'relay', ...card }])),
     );
@@ -95,20 +97,20 @@ const ACTIONS = {
     }
   },
 
-  async reverseGroup({ app, model }, { flag, fault }) {
-    const group = model.cards.filter(card => card.isFavorite === flag);
-    const others = model.cards.filter(card => card.isFavorite !== flag);
+  async reverseGroup({ app, model }, { isFavorite, fault }) {
+    const group = model.cards.filter(card => card.isFavorite === isFavorite);
+    const others = model.cards.filter(card => card.isFavorite !== isFavorite);
     await app.dispatch(reorderCardGroup(group.reverse().map(({ id }) => id)));
     if (fault !== 'storage') {
       model.cards = sortModelCards([...group, ...others]);
     }
   },
 
-  async changeSubscription({ app, model }, { flag, fault }) {
-    app.billing.configure({ state: flag ? 'active' : 'lapsed' });
+  async changeSubscription({ app, model }, { isEntitled, fault }) {
+    app.billing.configure({ state: isEntitled ? 'active' : 'lapsed' });
     await app.dispatch(refreshEntitlement());
     if (fault !== 'billing') {
-      model.isEntitled = flag;
+      model.isEntitled = isEntitled;
     }
   },
 
@@ -154,7 +156,7 @@ async function startRun() {
   return { app, pendingReplies, model: { cards: [], isEntitled: false } };
 }
 
-function expectAppToMatchModel({ app, model }) {
+function expectStateToMatchModel({ app, model }) {
   const cards = app.select(selectServices).map(({ card, credential }) => ({
     id: card.id,
     baseUrl: credential.baseUrl,
@@ -192,7 +194,8 @@ const stepArbitrary = fc.record({
   cardIndex: fc.nat(9),
   baseUrl: fc.constantFrom(MOCK_URLS.oneApi, MOCK_URLS.sub2api),
   keyMode: fc.constantFrom('set', 'set', 'keep', 'remove'),
-  flag: fc.boolean(),
+  isFavorite: fc.boolean(),
+  isEntitled: fc.boolean(),
   fault: fc.constantFrom(null, null, null, 'storage', 'keychain', 'billing'),
 });
 
@@ -209,13 +212,13 @@ test('random actions with late replies and failures match the model', async () =
   await fc.assert(
     fc.asyncProperty(stepsArbitrary, async steps => {
       const run = await startRun();
-      for (const [serial, step] of [...steps, ...FINAL_STEPS].entries()) {
+      for (const [stepIndex, step] of [...steps, ...FINAL_STEPS].entries()) {
         const { cards } = run.model;
         const card = cards[step.cardIndex % cards.length];
         injectFault(run.app, step.fault);
-        await ACTIONS[step.name](run, { ...step, card }, serial);
+        await ACTIONS[step.name](run, { ...step, card }, stepIndex);
         await flushPromises();
-        expectAppToMatchModel(run);
+        expectStateToMatchModel(run);
         expectNoLeakedKey(run.app);
       }
 

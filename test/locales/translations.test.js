@@ -47,7 +47,9 @@ test('every literal key in the source has a message', () => {
       new RegExp(`^${key}($|[._])`).test(definedKey),
     );
 
-  expect(listLiteralKeys().filter(key => !isDefined(key))).toEqual([]);
+  const literalKeys = listLiteralKeys();
+  expect(literalKeys).not.toHaveLength(0);
+  expect(literalKeys.filter(key => !isDefined(key))).toEqual([]);
 });
 
 test.each([

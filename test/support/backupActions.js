@@ -7,7 +7,3 @@ export async function pickBackupText({ fileSystem }, text) {
   await pressButton('Import backup');
   await pressButton('Choose file');
 }
-
-export function readStored({ storage }, key) {
-  return JSON.parse(storage.entries.get(key));
-}

@@ -52,6 +52,10 @@ export function createNewApiRoutes({
   };
 }
 
+export function createUnlimitedRoutes(options) {
+  return createNewApiRoutes({ limit: UNLIMITED_SENTINEL, ...options });
+}
+
 export function createSub2apiRoutes(fields = { balance: 28.4 }) {
   return {
     '/v1/usage': { body: { isValid: true, mode: 'unrestricted', ...fields } },

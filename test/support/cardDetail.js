@@ -4,13 +4,7 @@ import { renderApp } from './renderApp';
 import { openCard } from './userActions';
 
 /** Local time. The clock starts here in renderCardDetail. */
-export const NOW = new Date(2027, 1, 10, 9, 41);
-
-export const TIMEOUT = {
-  outcome: 'timeout',
-  durationMs: null,
-  httpStatus: null,
-};
+const NOW = new Date(2027, 1, 10, 9, 41);
 
 export const getTimeHoursAgo = hourCount =>
   new Date(NOW - hourCount * 60 * 60 * 1000).toISOString();

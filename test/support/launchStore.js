@@ -1,44 +1,16 @@
-import { createFakeBilling } from '../../dev/fakes/billing';
-import { createFakeKeychain } from '../../dev/fakes/keychain';
-import { createFakeStorage } from '../../dev/fakes/storage';
-import {
-  checkConnectionInProcess,
-  fetchInProcess,
-} from '../../dev/mockProviders/inProcessTransport';
-import { buildService, buildStoredData } from '../../dev/scenarios/builders';
+import { buildService } from '../../dev/scenarios/builders';
 import { loadStore } from '../../src/Redux/store';
+import { flushPromises } from './promises';
+import { createSeededDependencies } from './seededDependencies';
 
 afterEach(() => jest.useRealTimers());
 
-/** Takes the options of buildStoredData; `services` are buildService options. */
-export function createStoreDependencies({
-  services = [],
-  settings,
-  billingState = 'none',
-  entitlement,
-  rawEntries,
-  ...overrides
-} = {}) {
-  const { storageEntries, keychainEntries } = buildStoredData({
+/** Takes the options of createSeededDependencies; `services` are buildService options. */
+export function createStoreDependencies({ services = [], ...options } = {}) {
+  return createSeededDependencies({
     services: services.map(buildService),
-    settings,
-    billingState,
-    entitlement,
-    rawEntries,
+    ...options,
   });
-  return {
-    storage: createFakeStorage(storageEntries),
-    keychain: createFakeKeychain(keychainEntries),
-    billing: createFakeBilling({ state: billingState }),
-    fetch: jest.fn(fetchInProcess),
-    checkConnection: jest.fn(checkConnectionInProcess),
-    ...overrides,
-  };
-}
-
-/** Resolves after every promise that waits for no timer or socket. */
-export function flushPromises() {
-  return new Promise(jest.requireActual('node:timers').setImmediate);
 }
 
 /** Loads a store without the lifecycle hook, so nothing runs unless dispatched. */
@@ -76,21 +48,4 @@ export function createImport(serviceOptions, settings = {}) {
     checkConfigs: services.map(({ checkConfig }) => checkConfig),
     settings,
   };
-}
-
-/** Wraps `implementation`; its calls wait until `release()`. */
-export function createBlockedMock(implementation) {
-  let release;
-  const released = new Promise(resolve => {
-    release = resolve;
-  });
-  const mock = jest.fn(async (...args) => {
-    await released;
-    return implementation(...args);
-  });
-  return Object.assign(mock, { release });
-}
-
-export function listKeys({ entries }, prefix) {
-  return [...entries.keys()].filter(key => key.startsWith(prefix));
 }

@@ -1,23 +1,19 @@
 import { act, render, screen } from '@testing-library/react-native';
 import App from '../../App';
-import { createFakeBilling } from '../../dev/fakes/billing';
 import { createFakeClipboard } from '../../dev/fakes/clipboard';
 import { createFakeExchangeRates } from '../../dev/fakes/exchangeRates';
 import { createFakeFileSystem } from '../../dev/fakes/fileSystem';
-import { createFakeKeychain } from '../../dev/fakes/keychain';
 import LinearGradient from '../../dev/fakes/LinearGradient';
 import { createFakeNetworkStatus } from '../../dev/fakes/networkStatus';
 import { createFakeNotifications } from '../../dev/fakes/notifications';
 import SafeAreaProvider from '../../dev/fakes/SafeAreaProvider';
-import { createFakeStorage } from '../../dev/fakes/storage';
-import {
-  checkConnectionInProcess,
-  fetchInProcess,
-} from '../../dev/mockProviders/inProcessTransport';
 import { loadScenario } from '../../dev/scenarios';
-import { buildStoredData } from '../../dev/scenarios/builders';
 import { typedExchangeRates } from '../../src/Api/ratesApi';
 import { resetAppState } from './appState';
+import { createSeededDependencies } from './seededDependencies';
+
+// Local time. Renewal banners and reminder counts depend on the date.
+const DEFAULT_NOW = new Date(2027, 0, 20, 12);
 
 afterEach(() => jest.useRealTimers());
 
@@ -28,32 +24,14 @@ export async function advanceTime(durationMs = 0) {
 
 function createDependencies({
   services,
-  settings,
-  billingState = 'none',
-  entitlement,
-  rawEntries,
   isOnline,
   hasFixedRates,
   failingStorageMethods = [],
-  ...overrides
+  ...options
 }) {
-  const { storageEntries, keychainEntries } = buildStoredData({
+  const dependencies = createSeededDependencies({
     services: typeof services === 'function' ? services() : services,
-    settings,
-    billingState,
-    entitlement,
-    rawEntries,
-  });
-  const storage = createFakeStorage(storageEntries);
-  storage.failOn(...failingStorageMethods);
-
-  return {
-    storage,
-    keychain: createFakeKeychain(keychainEntries),
-    fetch: jest.fn(fetchInProcess),
-    checkConnection: jest.fn(checkConnectionInProcess),
     networkStatus: createFakeNetworkStatus({ isOnline }),
-    billing: createFakeBilling({ state: billingState }),
     exchangeRates: hasFixedRates
       ? createFakeExchangeRates()
       : typedExchangeRates,
@@ -63,8 +41,10 @@ function createDependencies({
     getSystemLocale: () => 'en-US',
     SafeAreaProvider,
     LinearGradient,
-    ...overrides,
-  };
+    ...options,
+  });
+  dependencies.storage.failOn(...failingStorageMethods);
+  return dependencies;
 }
 
 async function launchApp(dependencies) {
@@ -79,7 +59,7 @@ async function launchApp(dependencies) {
  * Resolves to the dependencies and `restartApp`. See docs/development.md.
  */
 export async function renderApp({
-  now = Date.now(),
+  now = DEFAULT_NOW,
   scenario,
   ...options
 } = {}) {

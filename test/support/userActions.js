@@ -16,6 +16,10 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export function getHeading(name) {
+  return screen.getByRole('heading', { name });
+}
+
 // A card's accessible name is a sentence that starts with the card's name.
 const matchCardName = cardName => new RegExp(`^${cardName},`);
 
@@ -43,4 +47,10 @@ export async function enterText(label, text) {
   fireEvent.changeText(input, text);
   fireEvent(input, 'blur');
   await advanceTime();
+}
+
+/** Opens the sheet of the field `label` and picks the option `name`. */
+export async function chooseOption(label, name) {
+  await pressButton(new RegExp(`^${label},`));
+  await pressControl('radio', name);
 }

@@ -28,19 +28,22 @@ describe.each([
   ['light', lightTheme],
   ['dark', darkTheme],
 ])('the %s theme', (_name, { colors, headerPalette }) => {
-  it.each(TEXT_PAIRS)('keeps 4.5:1 for %s on %s', (foreground, background) => {
-    expect(
-      tinycolor.readability(colors[foreground], colors[background]),
-    ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  });
+  test.each(TEXT_PAIRS)(
+    'keeps 4.5:1 for %s on %s',
+    (foreground, background) => {
+      expect(
+        tinycolor.readability(colors[foreground], colors[background]),
+      ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    },
+  );
 
-  it('keeps 3:1 for a switch that is off', () => {
+  test('keeps 3:1 for a switch that is off', () => {
     expect(
       tinycolor.readability(colors.control, colors.surface),
     ).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
   });
 
-  it('keeps 4.5:1 for header text on the decoration over the gradient end', () => {
+  test('keeps 4.5:1 for header text on the decoration over the gradient end', () => {
     const decoration = tinycolor(headerPalette.decoration);
     const background = tinycolor.mix(
       headerPalette.gradient[1],

@@ -8,12 +8,12 @@ function readBalances(entries) {
   );
 }
 
-const cny = total => ({ currency: 'CNY', total_balance: total });
-const usd = total => ({ currency: 'USD', total_balance: total });
+const createCnyEntry = total => ({ currency: 'CNY', total_balance: total });
+const createUsdEntry = total => ({ currency: 'USD', total_balance: total });
 
 test('reads total, granted and topped-up amounts', async () => {
   const entry = {
-    ...cny('64.35'),
+    ...createCnyEntry('64.35'),
     granted_balance: '4.10',
     topped_up_balance: '60.25',
   };
@@ -27,8 +27,8 @@ test('reads total, granted and topped-up amounts', async () => {
 });
 
 test.each([
-  ['first', [usd('0.00'), cny('64.35')]],
-  ['last', [cny('64.35'), usd('0.00')]],
+  ['first', [createUsdEntry('0.00'), createCnyEntry('64.35')]],
+  ['last', [createCnyEntry('64.35'), createUsdEntry('0.00')]],
 ])('ignores a zero USD entry listed %s', async (_position, entries) => {
   expect(await readBalances(entries)).toMatchObject({
     currency: 'CNY',
@@ -38,7 +38,9 @@ test.each([
 });
 
 test('keeps two positive currencies apart, USD first', async () => {
-  expect(await readBalances([cny('64.35'), usd('12')])).toMatchObject({
+  expect(
+    await readBalances([createCnyEntry('64.35'), createUsdEntry('12')]),
+  ).toMatchObject({
     currency: 'USD',
     total: 12,
     otherBalances: [{ currency: 'CNY', total: 64.35 }],
@@ -46,13 +48,15 @@ test('keeps two positive currencies apart, USD first', async () => {
 });
 
 test('keeps the sign of a negative balance, with a valid key', async () => {
-  expect(await readBalances([usd('0'), cny('-3.18')])).toMatchObject({
+  expect(
+    await readBalances([createUsdEntry('0'), createCnyEntry('-3.18')]),
+  ).toMatchObject({
     status: 'ok',
     total: -3.18,
   });
 });
 
-test.each([[[]], [[cny(' ')]], [[cny('0x10')]]])(
+test.each([[[]], [[createCnyEntry(' ')]], [[createCnyEntry('0x10')]]])(
   'reads %j as null, not zero',
   async entries => {
     expect(await readBalances(entries)).toMatchObject({
@@ -63,6 +67,8 @@ test.each([[[]], [[cny(' ')]], [[cny('0x10')]]])(
 );
 
 test('drops a currency that is not a code', async () => {
-  const reading = await readBalances([{ ...cny('1'), currency: 'your key' }]);
+  const reading = await readBalances([
+    { ...createCnyEntry('1'), currency: 'your key' },
+  ]);
   expect(reading.currency).toBeNull();
 });

@@ -1,5 +1,6 @@
 import {
   createNewApiRoutes,
+  createUnlimitedRoutes,
   getReading,
   readRelay,
   SUBSCRIPTION_PATH,
@@ -17,10 +18,6 @@ function createLimitedToken(granted, used) {
     total_used: used,
     total_available: granted - used,
   };
-}
-
-function createUnlimitedRoutes(options) {
-  return createNewApiRoutes({ limit: UNLIMITED_SENTINEL, ...options });
 }
 
 function createRejectingRoutes(token) {

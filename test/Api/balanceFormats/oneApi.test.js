@@ -23,7 +23,7 @@ test('subtracts usage, given in hundredths, from the limit', async () => {
   });
 });
 
-test('removes floating-point noise', async () => {
+test('removes floating-point error', async () => {
   const routes = createOneApiRoutes({ limit: 9.3, usage: 919.9999999999999 });
   expect(await getReading(routes)).toMatchObject({ used: 9.2, remaining: 0.1 });
 });
@@ -100,7 +100,7 @@ test.each([
   });
 });
 
-test('does not blame a key that the subscription route accepts', async () => {
+test('does not reject a key that the subscription route accepts', async () => {
   const routes = { ...createOneApiRoutes(), [USAGE_PATH]: UNAUTHORIZED };
   expect((await getReading(routes)).status).toBe('unsupported');
 });

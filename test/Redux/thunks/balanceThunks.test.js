@@ -10,12 +10,8 @@ import {
 import { networkStatusChanged } from '../../../src/Redux/slices/appStatusSlice';
 import { refreshBalance } from '../../../src/Redux/thunks/balanceThunks';
 import { deleteCard, saveCard } from '../../../src/Redux/thunks/cardThunks';
-import {
-  createBlockedMock,
-  createDraft,
-  flushPromises,
-  launchStore,
-} from '../../support/launchStore';
+import { createDraft, launchStore } from '../../support/launchStore';
+import { createBlockedMock, flushPromises } from '../../support/promises';
 
 const card = { id: 'a', apiKey: TEST_API_KEYS.valid };
 const snapshot = { total: 5, fetchedAt: '2027-01-01T00:00:00.000Z' };

@@ -16,9 +16,9 @@ import { updateSettings } from '../../../src/Redux/thunks/settingsThunks';
 import {
   createDraft,
   createImport,
-  flushPromises,
   launchStore,
 } from '../../support/launchStore';
+import { flushPromises } from '../../support/promises';
 
 const services = [
   { id: 'card-a', apiKey: 'old-key', plan: {}, snapshot: {}, results: [{}] },
@@ -105,7 +105,7 @@ test.each([
   expect(await app.dispatch(saveCard(createDraft(options)))).toEqual({ error });
 });
 
-test('deleting a card leaves no trace of it', async () => {
+test('deleting a card removes its id from state, storage and keychain', async () => {
   const app = await launchStore({ services });
 
   await app.dispatch(deleteCard('card-a'));

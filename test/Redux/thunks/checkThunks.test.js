@@ -3,13 +3,9 @@ import * as selectors from '../../../src/Redux/selectors';
 import { networkStatusChanged } from '../../../src/Redux/slices/appStatusSlice';
 import { deleteCard, saveCard } from '../../../src/Redux/thunks/cardThunks';
 import { runCheck } from '../../../src/Redux/thunks/checkThunks';
-import {
-  createBlockedMock,
-  createDraft,
-  flushPromises,
-  launchStore,
-  listKeys,
-} from '../../support/launchStore';
+import { createDraft, launchStore } from '../../support/launchStore';
+import { createBlockedMock, flushPromises } from '../../support/promises';
+import { listKeys } from '../../support/storedData';
 
 const { selectLatestResult, selectRecentResults } = selectors;
 

@@ -7,7 +7,8 @@ import {
   refreshEntitlement,
   restorePurchases,
 } from '../../../src/Redux/thunks/entitlementThunks';
-import { createBlockedMock, launchStore } from '../../support/launchStore';
+import { launchStore } from '../../support/launchStore';
+import { createBlockedMock } from '../../support/promises';
 
 test('a purchase is cached across a relaunch', async () => {
   const app = await launchStore();

@@ -9,11 +9,8 @@ import {
   refreshAllCards,
   refreshStaleCards,
 } from '../../../src/Redux/thunks/refreshThunks';
-import {
-  createBlockedMock,
-  flushPromises,
-  launchStore,
-} from '../../support/launchStore';
+import { launchStore } from '../../support/launchStore';
+import { createBlockedMock, flushPromises } from '../../support/promises';
 
 const NOW_MS = Date.parse('2027-01-31T12:00:00Z');
 const apiKey = TEST_API_KEYS.valid;

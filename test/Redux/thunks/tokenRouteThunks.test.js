@@ -14,20 +14,16 @@ import {
 import {
   API_KEY,
   createNewApiRoutes,
+  createUnlimitedRoutes,
   RELAY_URL,
   STATUS_PATH,
   SUBSCRIPTION_PATH,
   TOKEN_PATH,
   UNAUTHORIZED,
-  UNLIMITED_SENTINEL,
 } from '../../support/balanceFixtures';
 import { createFakeFetch } from '../../support/fakeFetch';
-import {
-  createBlockedMock,
-  createDraft,
-  flushPromises,
-  launchStore,
-} from '../../support/launchStore';
+import { createDraft, launchStore } from '../../support/launchStore';
+import { createBlockedMock, flushPromises } from '../../support/promises';
 
 const INTERVAL_MS = 5 * 60 * 1000;
 const relay = { providerId: 'relay', baseUrl: RELAY_URL };
@@ -36,9 +32,6 @@ const testRequest = {
   baseUrl: RELAY_URL,
   apiKey: API_KEY,
 };
-
-const createUnlimitedRoutes = options =>
-  createNewApiRoutes({ limit: UNLIMITED_SENTINEL, ...options });
 
 const UNLIMITED = createUnlimitedRoutes();
 const ACCOUNT_BALANCE = createUnlimitedRoutes({

@@ -67,8 +67,7 @@ export const DESTINATIONS = [
 
 /** Launches with cards whose names and URLs hold IP addresses, and opens a destination. */
 export async function openDestination({ name, steps }, settings) {
-  const notifications = createFakeNotifications();
-  notifications.setPermission('granted');
+  const notifications = createFakeNotifications({ permission: 'granted' });
   const { fileSystem } = await renderApp({
     now: new Date(2027, 0, 10, 8),
     services: buildServices,
