@@ -35,7 +35,7 @@ async function readRememberedFormat(remembered, clients, context) {
   return readFormat(hasUnit ? oneApi : format, client, context);
 }
 
-/** Many servers answer 401 on unknown paths, so the model list judges the key. */
+/** Many servers answer 401 on unknown paths, so /v1/models validates the key. */
 async function confirmRejection({ client, error }) {
   const models = await settleRequest(client.get('/v1/models'));
   const isKeyValid = (models.value ?? models.error).httpStatus === 200;

@@ -5,7 +5,7 @@ import { useTheme } from '../Hooks/useTheme';
 import { maxFontScales, typography } from '../theme';
 
 /**
- * All visible text passes through here, which is what makes hideIps hold on
+ * All visible text renders through this component, so that hideIps applies to
  * every screen. color is a theme token name or a card palette value.
  */
 function AppText({

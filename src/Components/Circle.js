@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../theme';
 
-/** A decorative disc that centres its children. */
+/** A decorative circle that centres its children. */
 function Circle({ size = 40, backgroundColor, children }) {
   return (
     <View

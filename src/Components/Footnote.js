@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import AppText from './AppText';
 
-/** Small print under a ListSection, aligned with its title. */
+/** A caption under a ListSection, aligned with its title. */
 function Footnote({ children }) {
   return (
     <AppText variant="caption" color="textSecondary" style={styles.text}>

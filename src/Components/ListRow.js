@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
-  // Wrapping moves the value under the title when large text leaves no room.
+  // Wrapping moves the value under the title when both exceed the row width.
   body: {
     flex: 1,
     flexDirection: 'row',

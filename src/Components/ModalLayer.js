@@ -25,7 +25,7 @@ const SLIDE_DISTANCE = 48;
 /**
  * The backdrop and transition of sheets and dialogs. It animates itself because
  * Modal reports the end of its own transition only on iOS; onHidden runs on
- * both platforms once the modal is gone.
+ * both platforms after the modal has unmounted.
  */
 function ModalLayer({ isVisible, isCentered, onClose, onHidden, children }) {
   const styles = useThemedStyles(createStyles);
@@ -53,8 +53,8 @@ function ModalLayer({ isVisible, isCentered, onClose, onHidden, children }) {
     return () => timers.forEach(timer => clearTimeout(timer));
   }, [isVisible, progress]);
 
-  const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const slide = useAnimatedStyle(() => ({
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
 
@@ -72,7 +72,7 @@ function ModalLayer({ isVisible, isCentered, onClose, onHidden, children }) {
       <Animated.View
         aria-hidden={!isVisible}
         onAccessibilityEscape={onClose}
-        style={[styles.backdrop, fade, !isVisible && styles.inert]}
+        style={[styles.backdrop, fadeStyle, !isVisible && styles.inert]}
       >
         <Touchable
           aria-hidden
@@ -87,7 +87,7 @@ function ModalLayer({ isVisible, isCentered, onClose, onHidden, children }) {
             style={[
               styles.passThrough,
               isCentered ? styles.centered : styles.bottom,
-              slide,
+              slideStyle,
             ]}
           >
             {children}

@@ -6,20 +6,20 @@ import Animated, {
 import { useThemedStyles } from '../Hooks/useTheme';
 import { radius } from '../theme';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
-/** The picture of a switch. Its parent is the control with the switch role. */
+/** Draws a switch. Its parent is the control with the switch role. */
 function Toggle({ isOn }) {
   const styles = useThemedStyles(createStyles);
-  const thumbPosition = useAnimatedStyle(() => ({
+  const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) },
+      { translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: 150 }) },
     ],
   }));
 
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>
-      <Animated.View style={[styles.thumb, thumbPosition]} />
+      <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
 }

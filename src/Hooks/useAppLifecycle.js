@@ -21,7 +21,7 @@ function watchNetwork(dispatch, networkStatus) {
   return networkStatus.subscribe(isOnline => {
     dispatch(networkStatusChanged(isOnline));
     if (!isOnline) {
-      // A stalled request would outlast the outage and absorb the next refresh.
+      // The refresh after reconnecting would otherwise join a stalled request.
       dispatch(abortRequests());
     } else if (!wasOnline && AppState.currentState !== 'background') {
       dispatch(refreshStaleCards({ isReconnected: wasOnline === false }));

@@ -19,7 +19,7 @@ function getStatusKey({ card, credential, snapshot }) {
 }
 
 /**
- * A service's balance in words. amountText and caption ("left of $50.00") are
+ * A service's formatted balance. amountText and caption ("left of $50.00") are
  * null without an amount; statusText is null while the amount is current.
  */
 export function useBalanceText(service) {

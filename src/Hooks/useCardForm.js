@@ -8,7 +8,7 @@ import { deleteCard, saveCard } from '../Redux/thunks/cardThunks';
 import { cardFormSchema } from '../Utils/cardFormSchema';
 import {
   createBlankService,
-  isAccountChanged,
+  isCredentialChanged,
   toCardDraft,
   toFormValues,
 } from '../Utils/cardFormValues';
@@ -21,7 +21,7 @@ const resolver = createFormResolver(cardFormSchema);
 
 /**
  * The Card Editor's form for the card `cardId`, or for a new card of
- * `providerId`. `context` holds the facts about the card that are not editable.
+ * `providerId`. `context` holds the card's read-only fields.
  */
 export function useCardForm({ cardId = null, providerId, name }) {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function useCardForm({ cardId = null, providerId, name }) {
   const { settings } = useSettings();
   const savedService = useService(cardId);
   const savedKeyOrigin = useSelector(state => selectKeyOrigin(state, cardId));
-  // Kept from the first render, so that the form outlives its card's deletion.
+  // Kept from the first render, so that it exists after the card is deleted.
   const [initialService] = useState(() =>
     cardId ? savedService : createBlankService(findProvider(providerId), name),
   );
@@ -62,7 +62,7 @@ export function useCardForm({ cardId = null, providerId, name }) {
       // The refresh finds no usable key, so the card asks for one.
       dispatch(refreshBalance(cardId));
     }
-    if (!outcome.error && isAccountChanged(draft, savedService.credential)) {
+    if (!outcome.error && isCredentialChanged(draft, savedService.credential)) {
       dispatch(refreshBalance(outcome.cardId));
     }
     return outcome;

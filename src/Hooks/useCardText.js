@@ -81,7 +81,7 @@ function getCheckText({ outcome, durationMs, httpStatus }, t) {
   return outcome === CheckOutcome.OK ? duration : `${httpStatus} · ${duration}`;
 }
 
-/** The lines of a service card, and all of them as one sentence for screen readers. */
+/** The lines of a service card, and the accessibilityLabel that joins them. */
 export function useCardText(service) {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -97,7 +97,7 @@ export function useCardText(service) {
   const renewalText = plan?.renewalDay && getRenewalText(plan, today, t);
   const checkText = latestResult && getCheckText(latestResult, t);
 
-  const sentence = joinLabelParts([
+  const accessibilityLabel = joinLabelParts([
     card.name,
     card.isFavorite && t('common.favorite'),
     lines.subtitle,
@@ -109,5 +109,5 @@ export function useCardText(service) {
     Number.isFinite(latestResult?.durationMs) && checkText,
   ]);
 
-  return { ...lines, note, flags, renewalText, checkText, sentence };
+  return { ...lines, note, flags, renewalText, checkText, accessibilityLabel };
 }

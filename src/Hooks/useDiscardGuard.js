@@ -31,7 +31,7 @@ export function useDiscardGuard(
     },
   );
 
-  // Declared after usePreventRemove, so that its guard is lifted before this runs.
+  // Declared after usePreventRemove, so that its guard is disabled before this runs.
   useEffect(() => {
     if (exitAction) {
       navigation.dispatch(exitAction);

@@ -8,8 +8,9 @@ import { useIsOnline } from './useIsOnline';
 
 const FORECAST_KEYS = { 0: 'underOneDay', 1: 'oneDay' };
 
-function getForecastText({ dailySpend, remainingDays }, currency, t, format) {
-  const amount = format(dailySpend, currency);
+function getForecastText(forecast, currency, t, formatAmount) {
+  const { dailySpend, remainingDays } = forecast;
+  const amount = formatAmount(dailySpend, currency);
   return t(`cardDetail.forecast.${FORECAST_KEYS[remainingDays] ?? 'days'}`, {
     days: remainingDays,
     dailySpend: currency ? amount : t('cardDetail.units', { amount }),

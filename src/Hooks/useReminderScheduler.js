@@ -20,7 +20,7 @@ const FAILED_SCHEDULE = { status: 'failed', reminders: [] };
 const selectLeadDays = state => selectSettings(state).reminderLeadDays;
 
 // Not derived from selectServices, which changes on every balance refresh.
-const selectSubscriptions = createSelector(
+const selectBilledServices = createSelector(
   [selectOrderedCards, selectPlans],
   (cards, plans) => {
     const plansByCardId = new Map(plans.map(plan => [plan.cardId, plan]));
@@ -30,7 +30,7 @@ const selectSubscriptions = createSelector(
   },
 );
 
-async function createSchedule(notifications, subscriptions, leadDays) {
+async function createSchedule(notifications, billedServices, leadDays) {
   if (leadDays === null) {
     return OFF_SCHEDULE;
   }
@@ -40,8 +40,8 @@ async function createSchedule(notifications, subscriptions, leadDays) {
   }
   const now = Date.now();
   const reminders = [
-    ...listOverdueReminders(subscriptions, leadDays, now),
-    ...listReminders(subscriptions, leadDays, now),
+    ...listOverdueReminders(billedServices, leadDays, now),
+    ...listReminders(billedServices, leadDays, now),
   ];
   return { status: 'scheduled', reminders };
 }
@@ -75,12 +75,12 @@ function useReplaceReminders(leadDays) {
 }
 
 /**
- * Keeps the pending notifications in step with the cards and settings. `status`
+ * Keeps the pending notifications synchronized with the cards and settings. `status`
  * is 'off', 'scheduled', 'failed', or the permission 'denied' or 'undetermined'.
  */
 export function useReminderScheduler() {
   const { notifications } = useDependencies();
-  const subscriptions = useSelector(selectSubscriptions);
+  const billedServices = useSelector(selectBilledServices);
   const leadDays = useSelector(selectLeadDays);
   const replaceReminders = useReplaceReminders(leadDays);
   const [enqueue] = useState(() => pLimit(1));
@@ -104,13 +104,13 @@ export function useReminderScheduler() {
         return;
       }
       try {
-        const next = await createSchedule(
+        const nextSchedule = await createSchedule(
           notifications,
-          subscriptions,
+          billedServices,
           leadDays,
         );
-        await replaceReminders(next.reminders);
-        setSchedule(next);
+        await replaceReminders(nextSchedule.reminders);
+        setSchedule(nextSchedule);
       } catch {
         setSchedule(FAILED_SCHEDULE);
       }
@@ -121,7 +121,7 @@ export function useReminderScheduler() {
   }, [
     enqueue,
     notifications,
-    subscriptions,
+    billedServices,
     leadDays,
     replaceReminders,
     requestCount,

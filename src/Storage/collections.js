@@ -33,8 +33,14 @@ const SINGLE_ROWS = {
   entitlement: { schema: entitlementSchema, defaults: DEFAULT_ENTITLEMENT },
 };
 
-export const CARD_KEYS = ['cards', ...Object.keys(CARD_CHILD_SCHEMAS)];
-export const COLLECTION_KEYS = [...CARD_KEYS, ...Object.keys(SINGLE_ROWS)];
+export const CARD_COLLECTION_KEYS = [
+  'cards',
+  ...Object.keys(CARD_CHILD_SCHEMAS),
+];
+export const COLLECTION_KEYS = [
+  ...CARD_COLLECTION_KEYS,
+  ...Object.keys(SINGLE_ROWS),
+];
 
 export function serializeCollection(key, collection) {
   return JSON.stringify(

@@ -111,7 +111,7 @@ export function toCardDraft(values, context) {
 }
 
 /** True when `draft` replaces or removes the key, or changes where it is sent. */
-export function isAccountChanged(draft, savedCredential) {
+export function isCredentialChanged(draft, savedCredential) {
   return (
     draft.apiKey !== undefined ||
     draft.credential.baseUrl !== savedCredential?.baseUrl ||

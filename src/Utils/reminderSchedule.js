@@ -21,14 +21,14 @@ function createReminder({ card, plan }, monthStart, leadDays) {
 
 /**
  * Returns the nearest MAX_REMINDER_COUNT reminders after `now`, soonest first,
- * for `subscriptions`, a list of { card, plan }.
+ * for `billedServices`, a list of { card, plan }.
  */
-export function listReminders(subscriptions, leadDays, now) {
+export function listReminders(billedServices, leadDays, now) {
   const reminders = [];
   let monthStart = startOfMonth(now);
-  while (subscriptions.length > 0 && reminders.length < MAX_REMINDER_COUNT) {
-    for (const subscription of subscriptions) {
-      const reminder = createReminder(subscription, monthStart, leadDays);
+  while (billedServices.length > 0 && reminders.length < MAX_REMINDER_COUNT) {
+    for (const service of billedServices) {
+      const reminder = createReminder(service, monthStart, leadDays);
       if (reminder.triggerAt > now) {
         reminders.push(reminder);
       }
@@ -41,8 +41,8 @@ export function listReminders(subscriptions, leadDays, now) {
 }
 
 /** Today's reminders whose time has passed. Android may not have delivered them yet. */
-export function listOverdueReminders(subscriptions, leadDays, now) {
-  return listReminders(subscriptions, leadDays, startOfDay(now)).filter(
+export function listOverdueReminders(billedServices, leadDays, now) {
+  return listReminders(billedServices, leadDays, startOfDay(now)).filter(
     ({ triggerAt }) => triggerAt <= now,
   );
 }

@@ -79,7 +79,7 @@ function appendInterval(intervals, interval) {
 /**
  * Returns `record` (undefined at first) updated with `snapshot`, as
  * `{ cardId, baseline, intervals: [{ startedAt, endedAt, amount }] }`. Time
- * whose spend is unknown is left out, so it does not dilute the rate. The
+ * whose spend is unknown is excluded, so it does not lower the rate. The
  * caller discards the record when the card's key or base URL changes.
  */
 export function recordSpend(record, snapshot) {

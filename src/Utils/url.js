@@ -41,9 +41,9 @@ function getAuthorityError({ scheme, authority }) {
   if (/[\u0080-\uFFFF]/.test(authority)) {
     return 'non_ascii_host';
   }
-  // A lone word is more likely a name or an API key than a host.
-  const isLoneWord = !scheme && !/[.:]|^localhost$/i.test(authority);
-  return authority === '' || isLoneWord ? 'host' : null;
+  // Text without a dot is more likely a name or an API key than a host.
+  const isSingleLabel = !scheme && !/[.:]|^localhost$/i.test(authority);
+  return authority === '' || isSingleLabel ? 'host' : null;
 }
 
 function getUrlError({ href, hostname }) {

@@ -62,7 +62,7 @@ function ServiceCard({ service, ...touchableProps }) {
 
   return touchableProps.onPress ? (
     <Touchable
-      label={text.sentence}
+      label={text.accessibilityLabel}
       style={styles.card}
       pressedStyle={styles.pressed}
       {...touchableProps}
@@ -70,7 +70,11 @@ function ServiceCard({ service, ...touchableProps }) {
       {content}
     </Touchable>
   ) : (
-    <View accessible aria-label={maskIps(text.sentence)} style={styles.card}>
+    <View
+      accessible
+      aria-label={maskIps(text.accessibilityLabel)}
+      style={styles.card}
+    >
       {content}
     </View>
   );

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { CARD_KEYS } from '../../Storage/collections';
+import { CARD_COLLECTION_KEYS } from '../../Storage/collections';
 import { createBatchedReducer } from './batchedReducer';
 
 function clearBalance(state, cardId) {
@@ -35,7 +35,7 @@ const recordsSlice = createSlice({
       state.settings = settings;
     },
     cardDeleted(state, { payload: cardId }) {
-      CARD_KEYS.forEach(key => delete state[key][cardId]);
+      CARD_COLLECTION_KEYS.forEach(key => delete state[key][cardId]);
     },
     cardVisibilityChanged(state, { payload: { cardId, ...changes } }) {
       Object.assign(state.cards[cardId], changes);

@@ -17,7 +17,7 @@ function applyStatus({ active, inTrial, expiresAt }, sequenceNumber) {
 
 /**
  * Runs a store dialog and resolves to `getOutcome(status)`. Its status is
- * numbered on arrival, so it outranks every query that started before then.
+ * numbered on arrival, so it supersedes every query that started earlier.
  */
 function createDialogThunk(showDialog, getOutcome) {
   return (dispatch, _getState, { billing, entitlementSequence }) =>

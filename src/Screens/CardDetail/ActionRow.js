@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 
 const MIN_MESSAGE_WIDTH = 120;
 
-/** A caption and a compact button, which wraps under it when room runs out. */
+/** A caption and a compact button, which wraps under it in a narrow row. */
 function ActionRow({ leading, message, ...buttonProps }) {
   const flexBasis = MIN_MESSAGE_WIDTH * PixelRatio.getFontScale();
   return (

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   standalone: { padding: spacing.lg },
   corners: { borderRadius: radius.panel },
-  // The minimum height keeps the header still when the first balance arrives.
+  // The minimum height prevents a layout shift when the first balance arrives.
   lines: {
     flex: 1,
     justifyContent: 'center',

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ServiceCard from '../../Components/ServiceCard/ServiceCard';
 import { useService } from '../../Hooks/useService';
-import { isAccountChanged, toCardDraft } from '../../Utils/cardFormValues';
+import { isCredentialChanged, toCardDraft } from '../../Utils/cardFormValues';
 
 /** The card as the Dashboard would show it after Save. */
 function CardPreview({ context }) {
@@ -17,7 +17,10 @@ function CardPreview({ context }) {
         plan: draft.plan,
         credential: { hasKey: draft.apiKey !== null },
         checkConfig: draft.checkConfig,
-        ...(!isAccountChanged(draft, credential) && { snapshot, spendRecord }),
+        ...(!isCredentialChanged(draft, credential) && {
+          snapshot,
+          spendRecord,
+        }),
       }}
     />
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 
-/** Places fields side by side, and wraps them on a narrow screen or with large text. */
+/** Lays out fields in a row, and wraps them on a narrow screen or with large text. */
 function FieldRow({ children }) {
   return <View style={styles.row}>{children}</View>;
 }

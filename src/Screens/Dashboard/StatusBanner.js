@@ -50,7 +50,7 @@ function CardAlert({ kind, cardId, days }) {
   );
 }
 
-/** The one most urgent item, or nothing when no card needs the user. */
+/** Renders the alert from useStatusAlert, or nothing when it is null. */
 function StatusBanner() {
   const { t } = useTranslation();
   const alert = useStatusAlert();

@@ -10,12 +10,12 @@ import Svg, {
 } from 'react-native-svg';
 import { useTheme } from '../../../Hooks/useTheme';
 import { getReadableColor } from '../../../Utils/color';
-import { FAILURE_LANE_Y, PLOT_BOTTOM, PLOT_HEIGHT } from './chartMetrics';
+import { FAILURE_ROW_Y, PLOT_BOTTOM, PLOT_HEIGHT } from './chartMetrics';
 
 const hasDuration = bucket => bucket.medianMs !== null;
 
 function createCrossPath(x) {
-  return `M${x - 3},${FAILURE_LANE_Y - 3}l6,6m0,-6l-6,6`;
+  return `M${x - 3},${FAILURE_ROW_Y - 3}l6,6m0,-6l-6,6`;
 }
 
 /** The line breaks at a bucket without any response; a cross marks failures. */
