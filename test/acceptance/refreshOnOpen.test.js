@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildService } from '../../dev/scenarios/builders';
 import { TEST_API_KEYS } from '../../dev/testApiKeys';
 import { changeAppState } from '../support/appState';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, skipTime } from '../support/renderApp';
 import { getCard, openSettings, pressControl } from '../support/userActions';
 
 const SWITCH_NAME = /^Refresh when opened/;
@@ -20,7 +20,7 @@ function renderCard(snapshot) {
 
 async function reopenAfterMinutes(minuteCount) {
   await changeAppState('background');
-  await advanceTime(minuteCount * 60000);
+  skipTime(minuteCount * 60000);
   await changeAppState('active');
   await advanceTime(1000);
 }

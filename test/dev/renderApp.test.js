@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildService } from '../../dev/scenarios/builders';
 import { TEST_API_KEYS } from '../../dev/testApiKeys';
 import { reopenApp } from '../support/appState';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, skipTime } from '../support/renderApp';
 
 const HOUR_MS = 3600000;
 
@@ -14,7 +14,7 @@ test('the mock providers answer the refresh that reopening starts', async () => 
   });
   expect(screen.getByText('$5.00', { exact: false })).toBeOnTheScreen();
 
-  await advanceTime(HOUR_MS);
+  skipTime(HOUR_MS);
   await reopenApp();
 
   expect(await screen.findByText(/CN¥86\.40/)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { buildService } from '../../dev/scenarios/builders';
 import { renderApp } from './renderApp';
 import { openSettings, pressButton } from './userActions';
 
-export const NOW = new Date(2027, 0, 10, 12);
+const NOW = new Date(2027, 0, 10, 12);
 export const CNY_LABEL = '1 CNY in USD';
 export const USD_PLAN = { monthlyPrice: 20, currency: 'USD' };
 export const CNY_PLAN = { monthlyPrice: 100, currency: 'CNY' };

@@ -22,6 +22,14 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/**
+ * Sets the clock forward without running timers. For more than a few minutes,
+ * advanceTime is too slow: Reanimated's frame loop runs once per millisecond.
+ */
+export function skipTime(durationMs) {
+  jest.setSystemTime(Date.now() + durationMs);
+}
+
 function createDependencies({
   services,
   isOnline,
