@@ -55,7 +55,7 @@ function applyFailedReading(previous, { status, reason, format }) {
   // Replacing auth_error would let refresh-when-opened retry a rejected key.
   if (
     previous.status === BalanceStatus.AUTH_ERROR &&
-    LOCAL_REASONS.includes(reason)
+    status === BalanceStatus.NETWORK_ERROR
   ) {
     return previous;
   }

@@ -12,6 +12,7 @@ const MIN_WHITE_TEXT_CONTRAST = 2.5;
 
 const DARK_CARD_LAYERS = {
   text: WHITE,
+  staleText: 'rgba(255, 255, 255, 0.78)',
   overlay: 'rgba(255, 255, 255, 0.2)',
   decoration: 'rgba(255, 255, 255, 0.06)',
   badge: 'rgba(0, 0, 0, 0.24)',
@@ -20,6 +21,7 @@ const DARK_CARD_LAYERS = {
 
 const LIGHT_CARD_LAYERS = {
   text: '#1A1A1B',
+  staleText: 'rgba(26, 26, 27, 0.7)',
   overlay: 'rgba(0, 0, 0, 0.12)',
   decoration: 'rgba(255, 255, 255, 0.2)',
   badge: 'rgba(255, 255, 255, 0.5)',
@@ -60,6 +62,7 @@ export function parseHexColor(text) {
  * Returns the colours of a card: `gradient` (start, end), `text`, and the
  * translucent `overlay` (icon circle, progress track), `decoration` and
  * `badge`. `text` keeps 4.5:1 on the gradient, the decoration and the badge.
+ * `staleText` keeps 3:1, so it suits large amounts only.
  */
 export const getCardPalette = memoize(colorHex => {
   if (tinycolor.readability(WHITE, colorHex) < MIN_WHITE_TEXT_CONTRAST) {

@@ -20,8 +20,7 @@ function CardFigures({ text, palette }) {
     <View style={styles.figures}>
       <AppText
         variant="display"
-        color={palette.text}
-        style={text.isStale && styles.stale}
+        color={text.isStale ? palette.staleText : palette.text}
       >
         {text.headline}
         <AppText variant="caption" color={palette.text} style={styles.caption}>
@@ -53,7 +52,6 @@ const styles = StyleSheet.create({
   },
   // A nested line height would replace the headline's on Android and clip it.
   caption: { lineHeight: undefined },
-  stale: { opacity: 0.8 },
 });
 
 export default CardFigures;

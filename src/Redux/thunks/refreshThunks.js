@@ -18,7 +18,11 @@ import { runCheck } from './checkThunks';
 
 const STALE_AFTER_MS = 15 * millisecondsInMinute;
 
-const CONNECTION_REASONS = [FailureReason.TIMEOUT, FailureReason.UNREACHABLE];
+const CONNECTION_REASONS = [
+  FailureReason.OFFLINE,
+  FailureReason.TIMEOUT,
+  FailureReason.UNREACHABLE,
+];
 const CONNECTION_OUTCOMES = [CheckOutcome.TIMEOUT, CheckOutcome.UNREACHABLE];
 
 // A time in the future means that the clock moved backwards.

@@ -35,9 +35,8 @@ function Headline({ service, isStandalone = false }) {
             variant={
               amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'display' : 'amount'
             }
-            color={palette.text}
+            color={isStale ? palette.staleText : palette.text}
             maxFontSizeMultiplier={maxFontScales.amount}
-            style={isStale && styles.stale}
           >
             {amount}
           </AppText>
@@ -66,7 +65,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: typography.amount.lineHeight + typography.caption.lineHeight,
   },
-  stale: { opacity: 0.8 },
 });
 
 export default Headline;

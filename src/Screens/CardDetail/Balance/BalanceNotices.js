@@ -3,11 +3,14 @@ import Notice from '../../../Components/Notice';
 import { BalanceStatus, FailureReason } from '../../../Constants/enums';
 import { useIsOnline } from '../../../Hooks/useIsOnline';
 
-/** Refreshes that can end without changing the snapshot. */
-const UNRECORDED_REASONS = [
-  FailureReason.INTERVAL_SKIPPED,
-  FailureReason.KEYCHAIN_LOCKED,
-];
+/** A skipped refresh, and a network failure after a rejection, leave the snapshot as it was. */
+function isUnrecorded(reading, snapshot) {
+  return (
+    reading?.reason === FailureReason.INTERVAL_SKIPPED ||
+    (reading?.status === BalanceStatus.NETWORK_ERROR &&
+      snapshot?.status === BalanceStatus.AUTH_ERROR)
+  );
+}
 
 function getFailureNotice({ status, reason, fetchedAt }, t, onEditKey) {
   const cause = t(`balance.reason.${reason}`);
@@ -44,7 +47,7 @@ function BalanceNotices({ snapshot, lastReading, onEditKey }) {
     Boolean(snapshot?.failedAt) &&
     (isOnline || snapshot.status !== BalanceStatus.NETWORK_ERROR);
   const isReadingUnrecorded =
-    UNRECORDED_REASONS.includes(lastReading?.reason) &&
+    isUnrecorded(lastReading, snapshot) &&
     !(isFailureShown && snapshot.reason === lastReading.reason);
   const offlineKey = snapshot?.fetchedAt ? 'offlineWithValues' : 'offline';
 
