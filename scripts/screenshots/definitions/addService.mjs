@@ -1,7 +1,8 @@
-const openAddService = (page, t) =>
-  page.getByRole('button', { name: t('dashboard.addService') }).click();
+import { pressControl } from '../steps.mjs';
 
-const searchFor = query => async (page, t) => {
+const openAddService = pressControl('button', 'dashboard.addService');
+
+const searchProviders = query => async (page, t) => {
   await openAddService(page, t);
   await page.getByLabel(t('addService.search')).fill(query);
 };
@@ -9,6 +10,6 @@ const searchFor = query => async (page, t) => {
 export default [
   { name: 'add-service', steps: openAddService, isMain: true },
   { name: 'add-service-all', steps: openAddService, isFullLength: true },
-  { name: 'add-service-search', steps: searchFor('月之暗面') },
-  { name: 'add-service-no-match', steps: searchFor('Acme Assistant') },
+  { name: 'add-service-search', steps: searchProviders('月之暗面') },
+  { name: 'add-service-no-match', steps: searchProviders('Acme Assistant') },
 ].map(definition => ({ query: 'scenario=populated', ...definition }));

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { combineSteps, failWrites } from '../steps.mjs';
 
 const FIXTURE_TEXT = readFileSync(
   new URL('../../../test/fixtures/backup-format-1.json', import.meta.url),
@@ -98,12 +99,7 @@ export default [
   {
     name: 'backup-import-save-failed',
     query: 'scenario=populated',
-    steps: async (page, t) => {
-      await page.evaluate(() =>
-        window.preview.dependencies.storage.failOn('setMany'),
-      );
-      await importFixture(page, t);
-    },
+    steps: combineSteps([failWrites, importFixture]),
   },
   {
     name: 'backup-import-result',

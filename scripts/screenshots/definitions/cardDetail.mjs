@@ -1,10 +1,9 @@
+import { combineSteps, injectFailure, pressControl } from '../steps.mjs';
+
 const HOUR_MS = 60 * 60 * 1000;
 
 const openCard = cardName => page =>
   page.getByRole('button', { name: new RegExp(`^${cardName}.*, `) }).click();
-
-const pressControl = (role, key) => (page, t) =>
-  page.getByRole(role, { name: t(key), exact: true }).click();
 
 const showWeek = pressControl('radio', 'latency.range.week');
 
@@ -41,12 +40,6 @@ const seedResults = (count, spanMs) => page =>
     [count, spanMs / count],
   );
 
-const failStorageReads = page =>
-  page.evaluate(() => window.preview.dependencies.storage.failOn('getAllKeys'));
-
-const lockKeychain = page =>
-  page.evaluate(() => window.preview.dependencies.keychain.failOn('getApiKey'));
-
 /** Gives the new-api card the unlimited key, whose refresh needs the token route. */
 const copyUnlimitedKey = page =>
   page.evaluate(async () => {
@@ -66,11 +59,7 @@ function defineScreenshot(suffix, query, steps, options) {
   return {
     name: `card-detail-${suffix}`,
     query: `scenario=${query}`,
-    async steps(page, t) {
-      for (const step of steps) {
-        await step(page, t);
-      }
-    },
+    steps: combineSteps(steps),
     isFullLength: true,
     ...options,
   };
@@ -129,7 +118,7 @@ export default [
     pressRefresh,
   ]),
   defineScreenshot('balance-keychain-locked', 'relays', [
-    lockKeychain,
+    injectFailure('keychain', 'getApiKey'),
     openCard('new-api'),
     pressRefresh,
   ]),
@@ -160,7 +149,7 @@ export default [
     touchChart,
   ]),
   defineScreenshot('latency-read-failure', 'populated', [
-    failStorageReads,
+    injectFailure('storage', 'getAllKeys'),
     openDeepSeek,
   ]),
 ];

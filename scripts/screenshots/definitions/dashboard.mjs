@@ -1,9 +1,5 @@
-// The grid ignores a drag until it has measured its items.
-const GRID_MEASUREMENT_MS = 1500;
-const LONG_PRESS_MS = 800;
-
-const failWrites = page =>
-  page.evaluate(() => window.preview.dependencies.storage.failOn('setMany'));
+import { getCard, liftCard } from '../../cardDrag.mjs';
+import { failWrites, pressControl } from '../steps.mjs';
 
 async function hideAllCards(page, t) {
   await page.evaluate(async () => {
@@ -25,12 +21,9 @@ async function startStalledRefresh(page) {
 }
 
 async function dragSecondCardUp(page) {
-  const card = page.getByRole('button', { name: /^Team relay,/ });
-  await page.waitForTimeout(GRID_MEASUREMENT_MS);
+  const card = getCard(page, 'Team relay');
+  await liftCard(card);
   const { x, y, width, height } = await card.boundingBox();
-  await card.hover();
-  await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_MS);
   await page.mouse.move(x + width / 2, y - height / 4, { steps: 20 });
 }
 
@@ -55,12 +48,10 @@ async function injectRenderError(page, t) {
       throw new Error('Injected failure in getRates');
     };
   });
-  await page
-    .getByRole('button', { name: t('renewals.title'), exact: true })
-    .click();
+  await pressControl('button', 'renewals.title')(page, t);
 }
 
-const IDLE = 'scenario=populated&settings={"refreshOnOpen":false}';
+const IDLE_QUERY = 'scenario=populated&settings={"refreshOnOpen":false}';
 
 export default [
   { name: 'dashboard', query: 'scenario=populated', isMain: true },
@@ -76,17 +67,29 @@ export default [
     isFullLength: true,
   },
   { name: 'dashboard-many', query: 'scenario=many', isFullLength: true },
-  { name: 'dashboard-all-hidden', query: IDLE, steps: hideAllCards },
+  { name: 'dashboard-all-hidden', query: IDLE_QUERY, steps: hideAllCards },
   {
     name: 'dashboard-missing-rate',
     query: 'scenario=free&settings={"homeCurrency":"EUR"}',
     isMain: true,
   },
-  { name: 'dashboard-refreshing', query: IDLE, steps: startStalledRefresh },
-  { name: 'dashboard-lifted-card', query: IDLE, steps: dragSecondCardUp },
-  { name: 'dashboard-reorder-failed', query: IDLE, steps: failReorder },
-  { name: 'dashboard-write-failed', query: IDLE, steps: failBackgroundWrite },
-  { name: 'dashboard-render-error', query: IDLE, steps: injectRenderError },
+  {
+    name: 'dashboard-refreshing',
+    query: IDLE_QUERY,
+    steps: startStalledRefresh,
+  },
+  { name: 'dashboard-lifted-card', query: IDLE_QUERY, steps: dragSecondCardUp },
+  { name: 'dashboard-reorder-failed', query: IDLE_QUERY, steps: failReorder },
+  {
+    name: 'dashboard-write-failed',
+    query: IDLE_QUERY,
+    steps: failBackgroundWrite,
+  },
+  {
+    name: 'dashboard-render-error',
+    query: IDLE_QUERY,
+    steps: injectRenderError,
+  },
   { name: 'dashboard-corrupt-data', query: 'scenario=corrupt-data' },
   { name: 'launch-read-failure', query: 'scenario=read-failure' },
   { name: 'launch-newer-version', query: 'scenario=newer-version' },

@@ -1,4 +1,11 @@
-// A step is (page, t) => Promise; its string arguments are translation keys.
+import { importSource } from '../../../dev/importSource.mjs';
+import { combineSteps, failWrites, injectFailure } from '../steps.mjs';
+
+const { TEST_API_KEYS } = await importSource(
+  new URL('../../../dev/testApiKeys.js', import.meta.url),
+);
+
+// The `key` parameters are translation keys.
 const pressButton = key => (page, t) =>
   page
     .getByRole('button', { name: new RegExp(`^${t(key)}(,|$)`) })
@@ -12,12 +19,6 @@ const waitForText = pattern => page => page.getByText(pattern).waitFor();
 
 const openCard = name => page =>
   page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
-
-const failOn = (dependencyName, methodName) => page =>
-  page.evaluate(
-    ([name, method]) => window.preview.dependencies[name].failOn(method),
-    [dependencyName, methodName],
-  );
 
 const lapseSubscription = page =>
   page.evaluate(() =>
@@ -41,39 +42,39 @@ function defineScreenshot(name, steps, options) {
   return {
     name: `editor-${name}`,
     query: 'scenario=populated',
-    async steps(page, t) {
-      for (const step of steps) {
-        await step(page, t);
-      }
-    },
+    steps: combineSteps(steps),
     ...options,
   };
 }
 
-const FULL = { isFullLength: true };
-const MAIN = { isMain: true };
+const FULL_LENGTH = { isFullLength: true };
+const ALL_VARIANTS = { isMain: true };
 
 export default [
-  defineScreenshot('relay', editRelay, { ...FULL, ...MAIN }),
+  defineScreenshot('relay', editRelay, { ...FULL_LENGTH, ...ALL_VARIANTS }),
   defineScreenshot(
     'new-key-works',
     [
       ...addDeepSeek,
       fillInput('editor.plan.price', '10'),
-      fillKey('sk-test-valid'),
+      fillKey(TEST_API_KEYS.valid),
       testKey,
       waitForText(/· CN¥86.40/),
     ],
-    FULL,
+    FULL_LENGTH,
   ),
   defineScreenshot('new-key-rejected', [
     ...addDeepSeek,
-    fillKey('sk-test-wrong'),
+    fillKey(TEST_API_KEYS.wrong),
     testKey,
     waitForText(/^Key rejected\./),
   ]),
-  defineScreenshot('new-custom', addCard('addService.customTitle'), FULL),
-  defineScreenshot('preset-plan', editCard('Claude,'), FULL),
+  defineScreenshot(
+    'new-custom',
+    addCard('addService.customTitle'),
+    FULL_LENGTH,
+  ),
+  defineScreenshot('preset-plan', editCard('Claude,'), FULL_LENGTH),
   defineScreenshot(
     'errors',
     [
@@ -85,17 +86,17 @@ export default [
       fillInput('editor.check.timeout', '90'),
       pressSave,
     ],
-    FULL,
+    FULL_LENGTH,
   ),
   defineScreenshot(
     'insecure-origin',
     [...editRelay, fillBaseUrl('http://other.example.com')],
-    FULL,
+    FULL_LENGTH,
   ),
   defineScreenshot('key-replaced', [
     ...editRelay,
     pressButton('editor.credentials.keyActions.replace'),
-    fillKey('sk-test-valid'),
+    fillKey(TEST_API_KEYS.valid),
     testKey,
     waitForText(/^Works/),
   ]),
@@ -109,22 +110,22 @@ export default [
     pressButton('editor.credentials.keyActions.remove'),
   ]),
   defineScreenshot('hidden-ips', editCard('Home relay'), {
-    ...FULL,
+    ...FULL_LENGTH,
     query: 'scenario=relays&settings={"hideIps":true}',
   }),
   defineScreenshot('extremes', editCard('🚀'), {
-    ...FULL,
+    ...FULL_LENGTH,
     query: 'scenario=extremes',
   }),
   defineScreenshot(
     'sheet-icon',
     [...editRelay, pressButton('editor.appearance.icon')],
-    MAIN,
+    ALL_VARIANTS,
   ),
   defineScreenshot(
     'sheet-color',
     [...editRelay, pressButton('editor.appearance.moreColors')],
-    MAIN,
+    ALL_VARIANTS,
   ),
   defineScreenshot('sheet-preset', [
     ...editCard('Claude,'),
@@ -137,7 +138,7 @@ export default [
   defineScreenshot(
     'sheet-day',
     [...editRelay, pressButton('editor.plan.renewalDay')],
-    MAIN,
+    ALL_VARIANTS,
   ),
   defineScreenshot('dialog-discard', [
     ...addDeepSeek,
@@ -148,15 +149,11 @@ export default [
     ...editRelay,
     pressButton('editor.deleteCard'),
   ]),
-  defineScreenshot('dialog-storage', [
-    ...addDeepSeek,
-    failOn('storage', 'setMany'),
-    pressSave,
-  ]),
+  defineScreenshot('dialog-storage', [...addDeepSeek, failWrites, pressSave]),
   defineScreenshot('dialog-keychain', [
     ...addDeepSeek,
-    fillKey('sk-test-valid'),
-    failOn('keychain', 'setApiKey'),
+    fillKey(TEST_API_KEYS.valid),
+    injectFailure('keychain', 'setApiKey'),
     pressSave,
   ]),
   defineScreenshot('dialog-card-limit', [

@@ -1,15 +1,14 @@
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { combineSteps, pressControl } from '../steps.mjs';
 
-const openPaywall = (page, t) => pressButton(page, t('dashboard.addService'));
-
-const openPaywallAndPress = labelKey => async (page, t) => {
-  await openPaywall(page, t);
-  await pressButton(page, t(labelKey));
-};
-
-const subscribe = openPaywallAndPress('paywall.subscribe');
-const restore = openPaywallAndPress('paywall.restore');
+const openPaywall = pressControl('button', 'dashboard.addService');
+const pressSubscribe = combineSteps([
+  openPaywall,
+  pressControl('button', 'paywall.subscribe'),
+]);
+const pressRestore = combineSteps([
+  openPaywall,
+  pressControl('button', 'paywall.restore'),
+]);
 
 const configureBilling = (page, changes) =>
   page.evaluate(
@@ -30,7 +29,7 @@ export default [
     name: 'paywall-from-settings',
     query: 'scenario=empty',
     steps: async (page, t) => {
-      await pressButton(page, t('common.settings'));
+      await pressControl('button', 'common.settings')(page, t);
       await page.getByRole('button', { name: t('paywall.title') }).click();
     },
   },
@@ -47,24 +46,24 @@ export default [
   {
     name: 'paywall-purchasing',
     query: 'scenario=free&purchase=unsettled',
-    steps: subscribe,
+    steps: pressSubscribe,
   },
   ...['pending', 'cancelled', 'failed'].map(outcome => ({
     name: `paywall-${outcome}`,
     query: `scenario=free&purchase=${outcome}`,
-    steps: subscribe,
+    steps: pressSubscribe,
   })),
   {
     name: 'paywall-nothing-to-restore',
     query: 'scenario=free',
-    steps: restore,
+    steps: pressRestore,
   },
   {
     name: 'paywall-restored',
     query: 'scenario=free',
     steps: async (page, t) => {
       await configureBilling(page, { restoredState: 'active' });
-      await restore(page, t);
+      await pressRestore(page, t);
     },
   },
 ];

@@ -1,3 +1,5 @@
+import { injectFailure } from '../steps.mjs';
+
 async function openReminders(page, t) {
   await page.getByRole('button', { name: t('common.settings') }).click();
   await page.getByRole('button', { name: t('reminders.title') }).click();
@@ -34,9 +36,7 @@ export default [
     query: 'scenario=populated',
     steps: async (page, t) => {
       await openReminders(page, t);
-      await page.evaluate(() =>
-        window.preview.dependencies.notifications.failOn('replaceReminders'),
-      );
+      await injectFailure('notifications', 'replaceReminders')(page);
       await page
         .getByRole('radio', { name: t('reminders.leadDays.1') })
         .click();

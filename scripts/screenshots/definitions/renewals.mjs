@@ -1,5 +1,6 @@
-const openRenewals = (page, t) =>
-  page.getByRole('button', { name: t('renewals.title'), exact: true }).click();
+import { pressControl } from '../steps.mjs';
+
+const openRenewals = pressControl('button', 'renewals.title');
 
 export default [
   {

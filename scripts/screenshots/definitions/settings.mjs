@@ -1,4 +1,6 @@
-const pressControl = (page, role, name) =>
+import { failWrites } from '../steps.mjs';
+
+const pressFirstControl = (page, role, name) =>
   page.getByRole(role, { name }).first().click();
 
 /** Opens Settings, then presses each button whose name contains t(labelKey). */
@@ -6,7 +8,7 @@ const pressInSettings =
   (...labelKeys) =>
   async (page, t) => {
     for (const labelKey of ['common.settings', ...labelKeys]) {
-      await pressControl(page, 'button', t(labelKey));
+      await pressFirstControl(page, 'button', t(labelKey));
     }
   };
 
@@ -20,9 +22,6 @@ const enterRate = text => async (page, t) => {
   await input.fill(text);
   await input.blur();
 };
-
-const failWrites = page =>
-  page.evaluate(() => window.preview.dependencies.storage.failOn('setMany'));
 
 const POPULATED = 'scenario=populated';
 const FIVE_CURRENCIES = 'scenario=extremes&settings={"homeCurrency":"USD"}';
@@ -60,7 +59,7 @@ export default [
     steps: async (page, t) => {
       await openSettings(page, t);
       await failWrites(page);
-      await pressControl(page, 'switch', t('settings.hideIps'));
+      await pressFirstControl(page, 'switch', t('settings.hideIps'));
     },
   },
   {
@@ -115,7 +114,7 @@ export default [
     query: 'scenario=empty',
     steps: async (page, t) => {
       await openLicenses(page, t);
-      await pressControl(page, 'button', /^@babel\/runtime/);
+      await pressFirstControl(page, 'button', /^@babel\/runtime/);
     },
   },
 ];
