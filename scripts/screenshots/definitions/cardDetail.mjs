@@ -55,6 +55,16 @@ const copyUnlimitedKey = page =>
 const touchChart = page =>
   page.getByTestId('latency-plot').click({ position: { x: 125, y: 60 } });
 
+/** Makes a fake's method return a promise that never settles. */
+const stallMethod = (dependencyName, methodName) => page =>
+  page.evaluate(
+    ([dependency, method]) => {
+      window.preview.dependencies[dependency][method] = () =>
+        new Promise(() => {});
+    },
+    [dependencyName, methodName],
+  );
+
 function defineScreenshot(suffix, query, steps, options) {
   return {
     name: `card-detail-${suffix}`,
@@ -107,8 +117,19 @@ export default [
     [openCard('Home relay')],
   ),
   ...Object.entries(RELAY_CARD_NAMES).map(([suffix, cardName]) =>
-    defineScreenshot(`balance-${suffix}`, 'relays', [openCard(cardName)]),
+    defineScreenshot(`balance-${suffix}`, 'relays', [openCard(cardName)], {
+      isMain: suffix === 'low-balance',
+    }),
   ),
+  defineScreenshot('balance-loading', 'populated', [
+    stallMethod('keychain', 'getApiKey'),
+    openCard('DeepSeek'),
+    pressRefresh,
+  ]),
+  defineScreenshot('latency-loading', 'populated', [
+    stallMethod('storage', 'getAllKeys'),
+    openCard('DeepSeek'),
+  ]),
   defineScreenshot('balance-skipped', 'relays', [
     copyUnlimitedKey,
     openCard('Unlimited'),

@@ -38,6 +38,16 @@ const testKey = pressButton('editor.test.button');
 const fillKey = text => fillInput('editor.credentials.apiKey', text);
 const fillBaseUrl = text => fillInput('editor.credentials.baseUrl', text);
 
+const failSecondKeyWrite = page =>
+  page.evaluate(() => {
+    const { keychain } = window.preview.dependencies;
+    const { setApiKey } = keychain;
+    keychain.setApiKey = (...args) => {
+      keychain.setApiKey = () => Promise.reject(new Error('Injected failure'));
+      return setApiKey(...args);
+    };
+  });
+
 function defineScreenshot(name, steps, options) {
   return {
     name: `editor-${name}`,
@@ -154,6 +164,13 @@ export default [
     ...addDeepSeek,
     fillKey(TEST_API_KEYS.valid),
     injectFailure('keychain', 'setApiKey'),
+    pressSave,
+  ]),
+  defineScreenshot('dialog-key-not-stored', [
+    ...editRelay,
+    pressButton('editor.credentials.keyActions.replace'),
+    fillKey(TEST_API_KEYS.lowBalance),
+    failSecondKeyWrite,
     pressSave,
   ]),
   defineScreenshot('dialog-card-limit', [
