@@ -64,7 +64,7 @@ export const listRelayServices = () => [
     lowBalanceThreshold: 5,
     colorHex: '#96600A',
   }),
-  createRelay('Rejected key', MOCK_URLS.oneApi, {
+  createRelay('Old relay', MOCK_URLS.oneApi, {
     apiKey: TEST_API_KEYS.wrong,
     colorHex: '#C2254F',
   }),

@@ -81,7 +81,18 @@ test('gives a free plan no share', async () => {
   expect(screen.queryByText(/^Free .*%/)).toBeNull();
 });
 
-test('opens the card of a row', async () => {
+it('lists the shares beyond the sixth after "Show all"', async () => {
+  const prices = [7, 6, 5, 4, 3, 2, 1];
+  await openRenewals({
+    services: prices.map(monthlyPrice => ({ plan: { monthlyPrice } })),
+  });
+
+  await pressButton('Show all 7');
+
+  expect(screen.getAllByText(/%$/)).toHaveLength(7);
+});
+
+it('opens the card of a row', async () => {
   await openRenewals();
 
   await openCard('Late');

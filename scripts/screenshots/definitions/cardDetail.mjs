@@ -1,6 +1,7 @@
 import { combineSteps, injectFailure, pressControl } from '../steps.mjs';
 
 const HOUR_MS = 60 * 60 * 1000;
+const WITHOUT_REFRESH = 'populated&settings={"refreshOnOpen":false}';
 
 const openCard = cardName => page =>
   page.getByRole('button', { name: new RegExp(`^${cardName}.*, `) }).click();
@@ -8,8 +9,8 @@ const openCard = cardName => page =>
 const showWeek = pressControl('radio', 'latency.range.week');
 
 /** Replaces the stored results with `count` for the first card, spanning `spanMs`. */
-const seedResults = (count, spanMs) => page =>
-  page.evaluate(
+const seedResults = (count, spanMs) => async page => {
+  await page.evaluate(
     async ([resultCount, stepMs]) => {
       const { storage } = window.preview.dependencies;
       const keys = await storage.getAllKeys();
@@ -39,6 +40,8 @@ const seedResults = (count, spanMs) => page =>
     },
     [count, spanMs / count],
   );
+  await page.reload();
+};
 
 /** Gives the new-api card the unlimited key, whose refresh needs the token route. */
 const copyUnlimitedKey = page =>
@@ -82,7 +85,7 @@ const RELAY_CARD_NAMES = {
   unlimited: 'Unlimited',
   'raw-units': 'Raw units',
   'low-balance': 'Low balance',
-  'key-rejected': 'Rejected key',
+  'key-rejected': 'Old relay',
   'no-key': 'Missing key',
   stale: 'Stale values',
   'unknown-format': 'Unknown format',
@@ -155,15 +158,15 @@ export default [
     showWeek,
     touchChart,
   ]),
-  defineScreenshot('latency-1', 'populated', [
+  defineScreenshot('latency-1', WITHOUT_REFRESH, [
     seedResults(1, 3 * HOUR_MS),
     openDeepSeek,
   ]),
-  defineScreenshot('latency-2', 'populated', [
+  defineScreenshot('latency-2', WITHOUT_REFRESH, [
     seedResults(2, 9 * HOUR_MS),
     openDeepSeek,
   ]),
-  defineScreenshot('latency-5000', 'populated', [
+  defineScreenshot('latency-5000', WITHOUT_REFRESH, [
     seedResults(5000, 167 * HOUR_MS),
     openDeepSeek,
     showWeek,

@@ -59,7 +59,7 @@ export default [
     steps: pressRestore,
   },
   {
-    name: 'paywall-restored',
+    name: 'paywall-restored-opens-add-service',
     query: 'scenario=free',
     steps: async (page, t) => {
       await configureBilling(page, { restoredState: 'active' });

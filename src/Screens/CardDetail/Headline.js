@@ -20,7 +20,7 @@ function Headline({ service, isStandalone = false }) {
     <View
       accessible
       testID="headline"
-      style={[styles.row, isStandalone && styles.standalone]}
+      style={[styles.row, isStandalone ? styles.standalone : styles.inHeader]}
     >
       {isStandalone ? (
         <GradientFill colors={palette.gradient} cornerStyle={styles.corners} />
@@ -57,6 +57,7 @@ function Headline({ service, isStandalone = false }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inHeader: { marginTop: spacing.xs },
   standalone: { padding: spacing.lg },
   corners: { borderRadius: radius.panel },
   // The minimum height prevents a layout shift when the first balance arrives.

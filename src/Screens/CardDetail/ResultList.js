@@ -8,8 +8,11 @@ import { useResultText } from '../../Hooks/useResultText';
 import { useTheme } from '../../Hooks/useTheme';
 import { spacing } from '../../theme';
 
+const DOT_SIZE = 8;
+
 function ResultList({ results }) {
   const { colors } = useTheme();
+  const dotColors = { ...colors, warning: colors.warningGraphic };
   const getResultText = useResultText();
 
   return (
@@ -19,20 +22,24 @@ function ResultList({ results }) {
         return (
           <Fragment key={result.id}>
             <Divider />
-            <View accessible testID="check-result" style={styles.row}>
-              <Circle
-                size={8}
-                backgroundColor={colors[CHECK_TONES[result.outcome]]}
-              />
-              <View style={styles.lines}>
-                <View style={styles.firstLine}>
+            <View accessible testID="check-result">
+              <View style={styles.firstLine}>
+                <View style={styles.outcome}>
+                  <Circle
+                    size={DOT_SIZE}
+                    backgroundColor={dotColors[CHECK_TONES[result.outcome]]}
+                  />
                   <AppText variant="label">{outcome}</AppText>
-                  <AppText variant="label">{duration ?? '—'}</AppText>
                 </View>
-                <AppText variant="caption" color="textSecondary">
-                  {details}
-                </AppText>
+                <AppText variant="label">{duration ?? '—'}</AppText>
               </View>
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                style={styles.details}
+              >
+                {details}
+              </AppText>
             </View>
           </Fragment>
         );
@@ -43,8 +50,13 @@ function ResultList({ results }) {
 
 const styles = StyleSheet.create({
   list: { gap: 10 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  lines: { flex: 1 },
+  outcome: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: spacing.md,
+  },
+  details: { marginLeft: DOT_SIZE + spacing.md },
   firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -36,7 +36,7 @@ const createStyles = ({ colors }) =>
       alignItems: 'center',
       justifyContent: 'center',
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colors.outline,
       borderRadius: radius.pill,
     },
   });

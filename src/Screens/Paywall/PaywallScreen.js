@@ -39,7 +39,9 @@ function PaywallScreen({ navigation, route }) {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FocusedStatusBar isOnLightBackground={!isDark} />
-      <View style={styles.decoration} />
+      <View style={[StyleSheet.absoluteFill, styles.decorationClip]}>
+        <View style={styles.decoration} />
+      </View>
       <View style={[styles.close, { top: insets.top + spacing.sm }]}>
         <IconButton
           icon="close"
@@ -65,7 +67,8 @@ function PaywallScreen({ navigation, route }) {
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({
-    screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+    screen: { flex: 1, backgroundColor: colors.surface },
+    decorationClip: { overflow: 'hidden', pointerEvents: 'none' },
     decoration: {
       position: 'absolute',
       top: '-39%',

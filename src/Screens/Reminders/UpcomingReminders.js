@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import AppText from '../../Components/AppText';
 import Footnote from '../../Components/Footnote';
 import ListRow from '../../Components/ListRow';
 import ListSection from '../../Components/ListSection';
@@ -38,8 +39,9 @@ function UpcomingReminders({ reminders }) {
                 price: formatAmount(plan.monthlyPrice, plan.currency),
                 date: formatDate(renewalDate),
               })}
-              value={formatDate(triggerAt)}
-              isValueStrong
+              trailing={
+                <AppText variant="label">{formatDate(triggerAt)}</AppText>
+              }
             />
           ))}
       </ListSection>

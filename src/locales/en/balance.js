@@ -16,7 +16,7 @@ export default {
     balance: 'left',
     balance_units: 'units left',
     limit: 'left of {{limit}}',
-    limit_units: 'of {{limit}} units left',
+    limit_units: 'units left of {{limit}}',
     unlimited: 'used · No limit on this key',
     unlimited_units: 'units used · No limit on this key',
     usage: 'used',

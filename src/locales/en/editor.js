@@ -35,7 +35,7 @@ export default {
     baseUrl: 'Base URL',
     allowHttp: 'Allow unencrypted http',
     allowHttpWarning:
-      'Your key will travel unencrypted, and others on the network can read it. While this is off, it is not sent.',
+      "Your key will travel unencrypted if you turn this on, and others on the network can read it. While it is off, the key isn't sent.",
     apiKey: 'API key',
     showKey: 'Show key',
     hideKey: 'Hide key',
@@ -56,7 +56,7 @@ export default {
     },
     threshold: 'Warn when the balance is below',
     thresholdHint:
-      "In the balance's currency. If empty, the card warns under 10% of a limit or 3 days of use.",
+      "In the balance's currency. If empty, the card warns when less than 10% of a limit, or 3 days of use, is left.",
   },
   test: {
     button: 'Test key',

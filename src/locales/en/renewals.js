@@ -4,6 +4,7 @@ export default {
   perYear: 'Per year',
   ratesFrom: 'Converted with rates from {{date}}',
   nextDays: 'Next {{days}} days',
+  showAll: 'Show all {{cardCount}}',
   later: 'Later',
   hidden: 'Hidden',
   empty: {

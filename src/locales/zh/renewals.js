@@ -4,6 +4,7 @@ export default {
   perYear: '每年',
   ratesFrom: '按 {{date}}的汇率折算',
   nextDays: '未来 {{days}} 天',
+  showAll: '显示全部 {{cardCount}} 项',
   later: '之后',
   hidden: '已隐藏',
   empty: {

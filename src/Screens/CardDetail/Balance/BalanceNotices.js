@@ -26,7 +26,10 @@ function getFailureNotice({ status, reason, fetchedAt }, t, onEditKey) {
     };
   }
   if (status === BalanceStatus.UNSUPPORTED) {
-    return { message: `${t('cardDetail.balance.unavailable')}\n${cause}` };
+    return {
+      title: t('cardDetail.balance.unavailable'),
+      message: `\n${cause}`,
+    };
   }
   return {
     icon: 'cloud-off',

@@ -16,7 +16,7 @@ function QuotaWindow({ quotaWindow, currency, hasAmounts, isLow, isStale }) {
   const { formatAmount, formatResetTime } = useFormatters();
   const { period, limit, remaining, resetsAt } = quotaWindow;
   const fraction = getRemainingFraction({ quotaLimit: limit, remaining });
-  const currentColor = isLow ? colors.warning : colors.primary;
+  const currentColor = isLow ? colors.warningGraphic : colors.primary;
 
   const statusText = joinCaptionParts([
     fraction === null

@@ -34,7 +34,7 @@ function LatencyPlot({
   const getBucketX = bucket => getX(bucket.timeMs);
   const getBucketY = bucket => getY(bucket.medianMs);
   const getPointColor = bucket =>
-    bucket.serverErrorCount > 0 ? colors.warning : lineColor;
+    bucket.serverErrorCount > 0 ? colors.warningGraphic : lineColor;
   const selectedX = getBucketX(selectedBucket);
 
   return (
