@@ -29,4 +29,6 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],
+  // Whole-app suites grow a worker's heap; this restarts it between files.
+  workerIdleMemoryLimit: '1GB',
 };
